@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+
+const PlatformContext = createContext(null);
+
+/** Provides the device adapters that the entry point passes to `App`. */
+export function PlatformProvider({ platform, children }) {
+  return <PlatformContext value={platform}>{children}</PlatformContext>;
+}
+
+export function usePlatform() {
+  return useContext(PlatformContext);
+}
