@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Swallowtail',
+  slug: 'swallowtail-preview',
+  platforms: ['web'],
+  userInterfaceStyle: 'automatic',
+};

@@ -1,0 +1,6 @@
+/** @type {import('../../src/platform/types').SecureStorage} */
+export const secureStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};
