@@ -33,6 +33,7 @@ const gradients = {
 const brandColors = {
   brand: '#157347',
   brandDeep: '#0B3524',
+  brandRaised: '#2A4F40',
   brandLight: '#5FD39A',
   accent: '#F6C343',
   accentLight: '#FFE29A',
@@ -45,7 +46,6 @@ const brandColors = {
   scrim: 'rgba(4, 14, 10, 0.6)',
   white: '#FFFFFF',
   black: '#06140E',
-  transparent: 'transparent',
 };
 
 const shadows = { floating: '0 10px 28px rgba(4, 14, 10, 0.24)' };
@@ -72,6 +72,7 @@ export const lightTheme = buildTheme({
     background: '#F2F4F3',
     surface: '#FFFFFF',
     border: '#E1E7E4',
+    inputBorder: '#D2DBD6',
     borderStrong: '#84948D',
     text: '#10201A',
     textMuted: '#566660',
@@ -94,6 +95,7 @@ export const darkTheme = buildTheme({
     background: '#0D1512',
     surface: '#16221D',
     border: '#26352F',
+    inputBorder: '#34463F',
     borderStrong: '#64786F',
     text: '#EDF4F0',
     textMuted: '#9DB0A7',

@@ -12,7 +12,11 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[type[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        type[variant],
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
       {...textProps}
     />
   );

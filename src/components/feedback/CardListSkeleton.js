@@ -1,0 +1,36 @@
+import { Card } from '../base/Card';
+import { Row } from '../layout/Row';
+import { Stack } from '../layout/Stack';
+import { Skeleton } from './Skeleton';
+import { SkeletonBlock } from './SkeletonBlock';
+
+/**
+ * Placeholder cards with a tile and two lines. `detailed` gives them the shape of a PackageCard.
+ * @param {{ count?: number, detailed?: boolean }} props
+ */
+export function CardListSkeleton({ count = 4, detailed = false }) {
+  return (
+    <Skeleton>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index}>
+          <Row>
+            <SkeletonBlock width={44} height={44} />
+            <Stack grow gap="sm">
+              <SkeletonBlock width="50%" height={14} />
+              <SkeletonBlock width="78%" />
+            </Stack>
+          </Row>
+          {detailed && (
+            <>
+              <SkeletonBlock height={4} />
+              <Row justify="space-between">
+                <SkeletonBlock width="38%" height={22} />
+                <SkeletonBlock width="28%" />
+              </Row>
+            </>
+          )}
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,17 @@
+import { CardListSkeleton } from './CardListSkeleton';
+import { ErrorState } from './ErrorState';
+
+/**
+ * Renders a query's data, or else its error or its skeleton. Data outlasts a failed refetch.
+ * @template Data
+ * @param {object} props
+ * @param {import('@tanstack/react-query').UseQueryResult<Data>} props.query
+ * @param {React.ReactNode} [props.skeleton]
+ * @param {(data: Data) => React.ReactNode} props.children
+ */
+export function QueryView({ query, skeleton = <CardListSkeleton />, children }) {
+  if (query.data !== undefined) return children(query.data);
+  if (query.isError || query.isPaused)
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  return skeleton;
+}

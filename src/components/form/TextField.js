@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../styles/theme';
+import { Text } from '../base/Text';
+import { TextInput } from '../base/TextInput';
+import { Field } from './Field';
+import { InputFrame } from './InputFrame';
+
+function renderAffix(affix) {
+  return typeof affix === 'string' ? (
+    <Text color="textMuted" style={styles.affix}>
+      {affix}
+    </Text>
+  ) : (
+    affix
+  );
+}
+
+/**
+ * `prefix` and `suffix` are a unit or an element inside the frame. `style` applies to the whole
+ * field, and other props go to the TextInput.
+ * @param {import('./Field').FieldProps & { prefix?: React.ReactNode, suffix?: React.ReactNode }} props
+ */
+export function TextField({
+  control,
+  name,
+  rules,
+  label,
+  hint,
+  prefix,
+  suffix,
+  style,
+  ...inputProps
+}) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name, rules });
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur();
+  }
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+      <InputFrame focused={isFocused} invalid={fieldState.invalid} readOnly={inputProps.readOnly}>
+        {renderAffix(prefix)}
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          aria-invalid={fieldState.invalid}
+          value={value ?? ''}
+          style={inputProps.multiline && styles.multiline}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          {...inputProps}
+        />
+        {renderAffix(suffix)}
+      </InputFrame>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  affix: { flexShrink: 0 },
+  multiline: {
+    minHeight: 96,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    textAlignVertical: 'top',
+  },
+});
