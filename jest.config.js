@@ -1,9 +1,13 @@
+// A zone behind both UTC and Jamaica, so that code that confuses any two of the three fails.
+process.env.TZ = 'America/Los_Angeles';
+
 function createProject(platformName) {
+  const otherPlatformName = platformName === 'ios' ? 'android' : 'ios';
   return {
     displayName: platformName,
     preset: `jest-expo/${platformName}`,
     roots: ['<rootDir>/src'],
-    testMatch: ['**/*.test.js'],
+    testMatch: ['**/*.test.js', `!**/*.${otherPlatformName}.test.js`],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
     clearMocks: true,
     moduleNameMapper: {
