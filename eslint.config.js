@@ -68,5 +68,11 @@ module.exports = defineConfig([
   {
     files: ['**/*.config.js', 'dev/scripts/**', 'e2e/**'],
     languageOptions: declareGlobals(['__dirname', 'Buffer']),
+    rules: {
+      // These files run in Node, where Metro does not inline `process.env`.
+      'expo/no-env-var-destructuring': 'off',
+      // Playwright requires a fixture's first parameter to be an object pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
   },
 ]);
