@@ -2,8 +2,11 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
 import { DatePicker } from './DatePicker';
 
-const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-const dismissDialog = jest.spyOn(DateTimePickerAndroid, 'dismiss').mockImplementation();
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+const { open: openDialog, dismiss: dismissDialog } = DateTimePickerAndroid;
 const props = {
   value: '2027-01-12',
   minimumDate: '2027-01-11',
