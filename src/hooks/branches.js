@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-
 import { listBranches } from '../services/branches';
 
 /** The branches that are open for pickup. */

@@ -1,5 +1,4 @@
 import { create } from 'axios';
-
 import { toApiError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 12_000;

@@ -2,7 +2,7 @@ import { isCancel } from 'axios';
 
 const GATEWAY_STATUSES = [502, 503, 504];
 
-export const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 
 /** The error that every service throws. */
 export class ApiError extends Error {
@@ -41,4 +41,12 @@ export function toApiError(error) {
     return new ApiError({ code: 'unreachable', message, status });
   }
   return new ApiError({ code: 'unexpected', message: UNEXPECTED_ERROR_MESSAGE, status });
+}
+
+/**
+ * @param {Error} error
+ * @returns {string} Text for the user, which is never the message of a technical error.
+ */
+export function getErrorMessage(error) {
+  return error instanceof ApiError ? error.message : UNEXPECTED_ERROR_MESSAGE;
 }

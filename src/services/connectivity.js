@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-
 import { apiClient } from './apiClient';
 
 const PROBE_INTERVAL_MS = 3000;

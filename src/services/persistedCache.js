@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-
 import { serializeCache } from './serializeCache';
 
 const MAX_AGE_MS = 30 * 24 * 60 * 60_000;

@@ -1,6 +1,5 @@
 import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-
 import { subscribeToConnectivity } from './connectivity';
 
 const MAX_READ_RETRIES = 2;
@@ -58,13 +57,17 @@ async function invalidateQuery(queryClient, query) {
   );
 }
 
-/** Makes React Query follow the connectivity and the foreground state of the device. */
-export function connectQueryManagers() {
-  onlineManager.setEventListener(subscribeToConnectivity);
-  focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      setFocused(state !== 'background');
-    });
-    return () => subscription.remove();
+/**
+ * Makes React Query follow the connectivity and the foreground state of the device.
+ * @returns {() => void} Unsubscribes.
+ */
+export function subscribeToDeviceState() {
+  const unsubscribe = subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline));
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state !== 'background');
   });
+  return () => {
+    unsubscribe();
+    appStateSubscription.remove();
+  };
 }

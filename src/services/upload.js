@@ -6,10 +6,8 @@ const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 const TOO_LARGE_MESSAGE = 'This file is larger than 10 MB. Choose a smaller one.';
 const INTERRUPTED_MESSAGE = 'The upload was interrupted. Check your connection and try again.';
 
-/**
- * @typedef {{ uri: string, name: string, mimeType: string, sizeBytes: number, formPart: unknown }} PickedFile
- * @typedef {{ onProgress?: (fraction: number) => void, signal?: AbortSignal }} UploadOptions
- */
+/** @import { PickedFile } from '../platform/types' */
+/** @typedef {{ onProgress?: (fraction: number) => void, signal?: AbortSignal }} UploadOptions */
 
 /**
  * @param {PickedFile} file

@@ -1,0 +1,15 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+/**
+ * `useInfiniteQuery` for a list operation, in the form that `PagedList` takes.
+ * @param {object} options Other options go to `useInfiniteQuery`.
+ * @param {(cursor: string | null) => Promise<{ items: unknown[], nextCursor: string | null }>} options.fetchPage
+ */
+export function usePagedQuery({ fetchPage, ...options }) {
+  return useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  });
+}

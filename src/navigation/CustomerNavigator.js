@@ -1,0 +1,42 @@
+import { MyAddressesScreen } from '../screens/customer/addresses/MyAddressesScreen';
+import { HomeScreen } from '../screens/customer/home/HomeScreen';
+import { PackagesScreen } from '../screens/customer/packages/PackagesScreen';
+import { ProfileScreen } from '../screens/customer/profile/ProfileScreen';
+import { SupportScreen } from '../screens/customer/support/SupportScreen';
+import { accountRoutes } from './routes/accountRoutes';
+import { catalogRoutes } from './routes/catalogRoutes';
+import { deliveryRoutes } from './routes/deliveryRoutes';
+import { notificationRoutes } from './routes/notificationRoutes';
+import { packageRoutes } from './routes/packageRoutes';
+import { pricingRoutes } from './routes/pricingRoutes';
+import { profileRoutes } from './routes/profileRoutes';
+import { sharedRoutes } from './routes/sharedRoutes';
+import { RouteStack } from './RouteStack';
+import { RouteTabs } from './RouteTabs';
+
+const customerRoutes = [
+  { name: 'Tabs', component: CustomerTabs },
+  ...packageRoutes,
+  ...catalogRoutes,
+  ...pricingRoutes,
+  ...deliveryRoutes,
+  ...profileRoutes,
+  ...notificationRoutes,
+  ...sharedRoutes,
+  ...accountRoutes,
+];
+
+export function CustomerNavigator() {
+  return <RouteStack routes={customerRoutes} />;
+}
+
+function CustomerTabs() {
+  const tabs = [
+    { name: 'Home', component: HomeScreen, icon: 'home' },
+    { name: 'Packages', component: PackagesScreen, icon: 'cube' },
+    { name: 'Addresses', component: MyAddressesScreen, icon: 'location' },
+    { name: 'Support', component: SupportScreen, icon: 'chatbubbles' },
+    { name: 'Profile', component: ProfileScreen, icon: 'person' },
+  ];
+  return <RouteTabs tabs={tabs} />;
+}

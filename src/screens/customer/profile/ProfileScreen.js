@@ -1,0 +1,13 @@
+import { Button } from '../../../components/base/Button';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { useSession } from '../../../context/SessionContext';
+
+export function ProfileScreen() {
+  const { signOut } = useSession();
+  return (
+    <Screen header={<Header title="Profile" />}>
+      <Button title="Sign out" variant="danger" onPress={signOut} />
+    </Screen>
+  );
+}

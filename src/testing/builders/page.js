@@ -1,0 +1,4 @@
+/** Builds the body of a list response. */
+export function buildPage(items, nextCursor = null) {
+  return { items, nextCursor };
+}
