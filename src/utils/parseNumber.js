@@ -16,7 +16,7 @@ function parseDigits(digits) {
 
 function describeError(digits) {
   if (/^[-−]/.test(digits)) return 'This can’t be negative';
-  if (/^\d[\d., ]*$/.test(digits)) return 'Check the commas, points and spaces, like 1,250.50';
+  if (/^\d[\d., ]*$/.test(digits)) return 'Check the commas, points and spaces';
   return 'Enter a number in digits, like 12.5';
 }
 

@@ -35,8 +35,8 @@ export function Sheet({ visible, title, onClose, ...panelProps }) {
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <SheetPanel title={title} onClose={onClose} {...panelProps} />
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </KeyboardAvoidingView>
       {visible && <ToastHost />}
     </Modal>

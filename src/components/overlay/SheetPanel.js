@@ -57,6 +57,7 @@ export function SheetPanel({ title, subtitle, footer, onClose, onDismissed, chil
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   panel: {
+    zIndex: 1,
     flexShrink: 1,
     borderTopLeftRadius: radii.header,
     borderTopRightRadius: radii.header,
