@@ -7,6 +7,7 @@ export function PlatformProvider({ platform, children }) {
   return <PlatformContext value={platform}>{children}</PlatformContext>;
 }
 
+/** @returns {import('../platform/types').Platform} */
 export function usePlatform() {
   return useContext(PlatformContext);
 }

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-/** @import { User } from '../services/schema' */
+/** @import { LoginInput, RegistrationInput, User } from '../services/schema' */
 
 export const SessionContext = createContext(null);
 
@@ -9,8 +9,8 @@ export const SessionContext = createContext(null);
  * @returns {{
  *   user: User | null,
  *   isNewAccount: boolean,
- *   signIn: (credentials: { email: string, password: string }) => Promise<void>,
- *   register: (registration: object) => Promise<void>,
+ *   signIn: (credentials: LoginInput) => Promise<void>,
+ *   register: (registration: RegistrationInput) => Promise<void>,
  *   signOut: () => Promise<void>,
  *   updateUser: (user: User) => Promise<void>,
  * }}

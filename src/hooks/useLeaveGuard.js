@@ -15,7 +15,7 @@ export function useLeaveGuard(hasUnsavedChanges) {
   const confirmDiscard = () =>
     confirm({
       title: 'Discard your changes?',
-      message: "What you entered hasn't been saved.",
+      message: 'What you entered hasn’t been saved.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       destructive: true,

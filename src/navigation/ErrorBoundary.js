@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ErrorState } from '../components/feedback/ErrorState';
 import { createStyles } from '../styles/createStyles';
 
-const RENDER_ERROR = { message: "We couldn't show this screen. Your account is not affected." };
+const RENDER_ERROR = { message: 'Something went wrong in the app. Your account is not affected.' };
 
 /** Replaces a tree that threw while rendering with a screen that can mount it again. */
 export class ErrorBoundary extends Component {

@@ -37,7 +37,7 @@ export function toApiError(error) {
     return new ApiError({ ...data, status });
   }
   if (!status || GATEWAY_STATUSES.includes(status)) {
-    const message = "We can't reach Swallowtail. Check your connection and try again.";
+    const message = 'We can’t reach Swallowtail. Check your connection and try again.';
     return new ApiError({ code: 'unreachable', message, status });
   }
   return new ApiError({ code: 'unexpected', message: UNEXPECTED_ERROR_MESSAGE, status });

@@ -1,9 +1,9 @@
 import { apiClient } from './apiClient';
 
-/** @import { Session, User } from './schema' */
+/** @import { LoginInput, PasswordResetInput, RegistrationInput, ResetRequestInput, Session, User } from './schema' */
 
 /**
- * @param {{ email: string, password: string }} credentials
+ * @param {LoginInput} credentials
  * @returns {Promise<Session>}
  */
 export const createSession = (credentials) => apiClient.post('/auth/login', credentials);
@@ -12,19 +12,19 @@ export const createSession = (credentials) => apiClient.post('/auth/login', cred
 export const revokeSession = () => apiClient.post('/auth/logout');
 
 /**
- * @param {object} registration
+ * @param {RegistrationInput} registration
  * @returns {Promise<Session>}
  */
 export const registerAccount = (registration) => apiClient.post('/auth/register', registration);
 
 /**
- * @param {{ email: string }} body
+ * @param {ResetRequestInput} body
  * @returns {Promise<void>}
  */
 export const requestResetCode = (body) => apiClient.post('/auth/reset-request', body);
 
 /**
- * @param {{ email: string, code: string, password: string }} body
+ * @param {PasswordResetInput} body
  * @returns {Promise<void>}
  */
 export const resetPassword = (body) => apiClient.post('/auth/reset', body);

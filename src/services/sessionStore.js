@@ -24,7 +24,7 @@ export class SessionStore {
   #stopPersisting = null;
 
   /**
-   * @param {object} platform
+   * @param {import('../platform/types').Platform} platform
    * @param {() => void} onExpired Called when the server, and not the user, ends the session.
    */
   constructor(platform, onExpired) {

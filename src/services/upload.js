@@ -20,21 +20,20 @@ export function getFileError({ sizeBytes }) {
 }
 
 /**
- * Sends a multipart form. Null and undefined fields are left out.
+ * Posts a multipart form. Null and undefined fields are left out.
  * @param {string} path
- * @param {{ file: PickedFile, [field: string]: unknown }} body
- * @param {UploadOptions & { method?: 'post' | 'put' }} [options]
+ * @param {{ file?: PickedFile | null, [field: string]: unknown }} body
+ * @param {UploadOptions} [options]
  * @returns {Promise<any>} The response body.
  */
-export async function uploadFile(path, body, { method = 'post', onProgress, signal } = {}) {
+export async function uploadFile(path, body, { onProgress, signal } = {}) {
+  if (!body.file) return apiClient.post(path, buildFormData(body), { signal });
+
   const fileError = getFileError(body.file);
   if (fileError) throw new ApiError({ code: 'invalid_file', message: fileError });
 
   try {
-    return await apiClient.request({
-      method,
-      url: path,
-      data: buildFormData(body),
+    return await apiClient.post(path, buildFormData(body), {
       timeout: UPLOAD_TIMEOUT_MS,
       signal,
       onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
@@ -49,7 +48,7 @@ function buildFormData({ file, ...fields }) {
   for (const [name, value] of Object.entries(fields)) {
     if (value !== null && value !== undefined) formData.append(name, String(value));
   }
-  formData.append('file', file.formPart);
+  if (file) formData.append('file', file.formPart);
   return formData;
 }
 

@@ -47,3 +47,12 @@ test('gives an interrupted upload its own message', async () => {
 
   await expect(uploadFile(PATH, { file: buildPickedFile() })).rejects.toThrow('was interrupted');
 });
+
+test('sends only the fields when the file is absent', async () => {
+  const append = jest.spyOn(FormData.prototype, 'append');
+  apiMock.onPost('/support-threads/1/messages').reply(201);
+
+  await uploadFile('/support-threads/1/messages', { text: 'Hello', file: null });
+
+  expect(append.mock.calls).toEqual([['text', 'Hello']]);
+});

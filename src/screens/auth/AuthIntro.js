@@ -1,15 +1,23 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconTile } from '../../components/base/IconTile';
 import { Text } from '../../components/base/Text';
 import { Illustration } from '../../components/feedback/Illustration';
 import { Stack } from '../../components/layout/Stack';
 import { spacing } from '../../styles/theme';
 
-/** @param {{ icon?: string, title: string, children: React.ReactNode }} props With no icon, a package. */
+// On a shorter screen the picture would push the fields out of view.
+const MIN_PICTURE_SCREEN_HEIGHT = 640;
+
+/**
+ * A picture, a title and a sentence above a form. The picture is `icon`, or else a package.
+ * @param {{ icon?: string, title: string, children: React.ReactNode }} props
+ */
 export function AuthIntro({ icon, title, children }) {
+  const { height } = useWindowDimensions();
+  const picture = icon ? <IconTile icon={icon} size={72} /> : <Illustration name="box" />;
   return (
     <Stack gap="xs" align="center" style={styles.intro}>
-      {icon ? <IconTile icon={icon} size={72} /> : <Illustration name="box" />}
+      {height >= MIN_PICTURE_SCREEN_HEIGHT && picture}
       <Text role="heading" aria-level={2} variant="title" align="center" style={styles.title}>
         {title}
       </Text>

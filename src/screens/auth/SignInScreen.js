@@ -1,4 +1,5 @@
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/base/Button';
 import { Text } from '../../components/base/Text';
 import { PasswordField } from '../../components/form/PasswordField';
@@ -37,10 +38,12 @@ export function SignInScreen({ navigation }) {
           onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
         />
       </Row>
-      <Row wrap gap="xs" justify="center" style={{ marginTop: 'auto' }}>
+      <Row wrap gap="xs" justify="center" style={styles.registerPrompt}>
         <Text color="textMuted">New to Swallowtail?</Text>
         <Button variant="link" title="Register" onPress={() => navigation.navigate('Register')} />
       </Row>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ registerPrompt: { marginTop: 'auto' } });
