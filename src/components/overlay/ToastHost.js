@@ -1,9 +1,10 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { spacing } from '../../styles/theme';
-import { repeatLastToast } from '../../utils/toast';
+import { showActiveToast } from '../../utils/toast';
 import { ToastCard } from './ToastCard';
+import { useIsTopmostHost } from './useIsTopmostHost';
 
 // The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
 function renderToast({ isVisible, text1, text2 }, icon, tone) {
@@ -18,24 +19,15 @@ const TOAST_CONFIG = {
 
 /**
  * Displays toasts. The app mounts one, and so does each Sheet, because a Modal covers the app's.
- * A host that unmounts passes its visible toast to the host beneath.
+ * Only the topmost host mounts a Toast, since the library targets whichever instance rendered last.
  */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  const isToastVisible = useRef(false);
+  const isTopmost = useIsTopmostHost();
 
   useEffect(() => {
-    return () => {
-      if (isToastVisible.current) repeatLastToast();
-    };
-  }, []);
+    if (isTopmost) showActiveToast();
+  }, [isTopmost]);
 
-  return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.sm}
-      onShow={() => (isToastVisible.current = true)}
-      onHide={() => (isToastVisible.current = false)}
-    />
-  );
+  return isTopmost ? <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} /> : null;
 }
