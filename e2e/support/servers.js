@@ -45,7 +45,7 @@ const servers = [
     url: serverUrls.inbox,
   },
   {
-    command: `npx expo export --platform web --output-dir dist dev && npx expo serve dev --port ${ports.preview}`,
+    command: `npx expo export --platform web --output-dir dist dev && npx expo serve dev/dist --port ${ports.preview}`,
     url: serverUrls.preview,
   },
 ];
