@@ -487,14 +487,14 @@ paths:
         '429': { $ref: '#/components/responses/RateLimited' }
         5XX: { $ref: '#/components/responses/ServerFailure' }
 
-  /warehouse-addresses/{warehouseId}:
+  /warehouse-addresses/{warehouse}:
     put:
       operationId: updateWarehouseAddress
       summary: Edit an overseas address
       tags: [Catalog]
       x-roles: [admin]
       parameters:
-        - name: warehouseId
+        - name: warehouse
           in: path
           required: true
           schema: { type: string, enum: [usa-air, usa-sea, china] }

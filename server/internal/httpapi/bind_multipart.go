@@ -1,0 +1,89 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"maps"
+	"mime/multipart"
+	"net/http"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+	"github.com/gin-gonic/gin/binding"
+	"github.com/samber/lo"
+
+	"swallowtail/server/internal/apperror"
+	"swallowtail/server/internal/filestore"
+	"swallowtail/server/internal/userinput"
+)
+
+const maxUploadNameLength = 200
+
+var (
+	errFileRequired      = apperror.NewInvalidField("file", "Choose a file.")
+	errUploadInterrupted = apperror.New(http.StatusBadRequest, "upload_interrupted", "The upload was interrupted. Try again.")
+)
+
+// bindFile binds a form that has only the part "file".
+func bindFile(c *gin.Context) (filestore.Upload, bool) {
+	_, upload, ok := bindUpload[struct{}](c)
+	return upload, ok
+}
+
+// bindUpload binds a form whose part "file" is required.
+func bindUpload[Input any](c *gin.Context) (Input, filestore.Upload, bool) {
+	input, upload, ok := bindMultipart[Input](c)
+	if ok && upload == nil {
+		abortWithError(c, errFileRequired)
+	}
+	return input, lo.FromPtr(upload), !c.IsAborted()
+}
+
+// bindMultipart binds a form whose part "file" is optional.
+func bindMultipart[Input any](c *gin.Context) (input Input, upload *filestore.Upload, ok bool) {
+	form, err := parseMultipartForm(c)
+	if err == nil && len(form.File["file"]) > 0 {
+		upload, err = openUpload(c.Request.Context(), form.File["file"][0])
+	}
+	if err != nil {
+		abortWithError(c, err)
+		return input, nil, false
+	}
+	input, ok = bindInput[Input](c, binding.FormMultipart)
+	return input, upload, ok
+}
+
+func parseMultipartForm(c *gin.Context) (*multipart.Form, error) {
+	if !isMultipart(c) {
+		return nil, errMalformed
+	}
+	if c.Request.ContentLength > maxUploadBodyBytes {
+		return nil, filestore.ErrTooLarge
+	}
+	form, err := c.MultipartForm()
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return nil, filestore.ErrTooLarge
+	}
+	if err != nil {
+		return nil, errUploadInterrupted
+	}
+	// net/http removes the temporary files only of the original request, and c.Request is a copy.
+	context.AfterFunc(c.Request.Context(), func() { _ = form.RemoveAll() })
+	// Gin would bind an empty number field as 0.
+	maps.DeleteFunc(form.Value, func(_ string, values []string) bool { return strings.TrimSpace(values[0]) == "" })
+	return form, nil
+}
+
+// openUpload keeps the part open until ctx, the request's context, ends.
+func openUpload(ctx context.Context, part *multipart.FileHeader) (*filestore.Upload, error) {
+	file, err := part.Open()
+	if err != nil {
+		return nil, err
+	}
+	context.AfterFunc(ctx, func() { _ = file.Close() })
+	upload := &filestore.Upload{SizeBytes: part.Size, Content: file}
+	if userinput.IsStorable(part.Filename) {
+		upload.Name = lo.Substring(part.Filename, 0, maxUploadNameLength)
+	}
+	return upload, nil
+}

@@ -1,0 +1,68 @@
+package httpapi
+
+import (
+	"errors"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"swallowtail/server/internal/apperror"
+	"swallowtail/server/internal/database"
+)
+
+var (
+	errConcurrentChange = apperror.NewConflict("conflict", "This conflicts with another record. Refresh and try again.")
+	errUnavailable      = apperror.New(http.StatusServiceUnavailable, "unavailable", "Swallowtail is unavailable right now. Try again in a moment.")
+	errInternal         = apperror.New(http.StatusInternalServerError, "internal_error", "Something went wrong on our side. Try again.")
+)
+
+// respond answers with the result of a service call. A nil body sends only httpStatus.
+func respond(c *gin.Context, httpStatus int, body any, err error) {
+	switch {
+	case err != nil:
+		abortWithError(c, err)
+	case body == nil:
+		c.Status(httpStatus)
+	default:
+		c.JSON(httpStatus, body)
+	}
+}
+
+func respondEmpty(c *gin.Context, err error) {
+	respond(c, http.StatusNoContent, nil, err)
+}
+
+// respondList answers with a list that is short enough to be one page.
+func respondList[Item any](c *gin.Context, items []Item, err error) {
+	respond(c, http.StatusOK, database.Page[Item]{Items: items}, err)
+}
+
+// respondFile serves a stored file. Its extension, which came from its bytes, gives the Content-Type.
+func (h *handlers) respondFile(c *gin.Context, fileName string, err error) {
+	if err != nil {
+		abortWithError(c, err)
+		return
+	}
+	c.File(h.Files.GetPath(fileName))
+}
+
+// abortWithError sends a refusal as it is. Any other error is attached for the request log, and
+// the client gets a fixed message.
+func abortWithError(c *gin.Context, err error) {
+	refusal, isRefusal := errors.AsType[*apperror.Error](err)
+	if !isRefusal {
+		_ = c.Error(err)
+		refusal = classifyFailure(err)
+	}
+	c.AbortWithStatusJSON(refusal.HTTPStatus, refusal)
+}
+
+func classifyFailure(err error) *apperror.Error {
+	switch {
+	case database.IsTemporary(err):
+		return errUnavailable
+	case database.IsUniqueViolation(err):
+		return errConcurrentChange
+	}
+	return errInternal
+}
