@@ -1,6 +1,7 @@
 import { clearPersistedCache } from '../services/persistedCache';
 import { apiMock } from './apiMock';
 import './FakeWebSocket';
+import './instantAnimations';
 import './queryEnvironment';
 
 beforeEach(clearPersistedCache);
