@@ -39,14 +39,17 @@ CREATE INDEX users_deletion_requests ON users (deletion_requested_at, id)
 CREATE TABLE sessions (
     id         uuid PRIMARY KEY,
     user_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    push_token text UNIQUE,
+    push_token text,
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_user ON sessions (user_id);
+-- Partial, so that moving a token is not a key update, which would block and deadlock the outbox.
+CREATE UNIQUE INDEX sessions_push_token_key ON sessions (push_token) WHERE push_token IS NOT NULL;
 
 -- One row per user, so that daily_attempt_count survives a new code.
 CREATE TABLE password_resets (
     user_id             uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+    -- Empty once the code is used or revoked.
     code_hash           text NOT NULL,
     expires_at          timestamptz NOT NULL,
     code_attempt_count  integer NOT NULL,

@@ -25,3 +25,4 @@ CREATE TABLE pending_pushes (
 );
 CREATE INDEX pending_pushes_due ON pending_pushes (due_at, id);
 CREATE INDEX pending_pushes_notification ON pending_pushes (notification_id);
+CREATE INDEX pending_pushes_session ON pending_pushes (session_id);

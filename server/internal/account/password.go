@@ -4,11 +4,11 @@ import (
 	"context"
 	"net/http"
 
-	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
 
 	"swallowtail/server/internal/apperror"
+	"swallowtail/server/internal/database"
 )
 
 const maxSecretBytes = 72
@@ -37,15 +37,22 @@ func (s *Service) ChangePassword(ctx context.Context, principal Principal, input
 		return err
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := savePasswordHash(tx, principal.ID, passwordHash); err != nil {
+		if err := replaceCredential(tx, principal.User, "password_hash", passwordHash); err != nil {
 			return err
 		}
 		return revokeSessionsExcept(tx, principal.ID, principal.SessionID)
 	})
 }
 
-func savePasswordHash(tx *gorm.DB, userID uuid.UUID, passwordHash string) error {
-	return tx.Model(&User{}).Where("id = ?", userID).Update("password_hash", passwordHash).Error
+// replaceCredential sets the e-mail or the password hash, and revokes any reset code mailed before.
+// It refuses when the password has changed since user was read, so that a concurrent reset wins.
+func replaceCredential(tx *gorm.DB, user User, column, value string) error {
+	update := tx.Model(&User{}).Where("id = ? AND password_hash = ?", user.ID, user.PasswordHash).Update(column, value)
+	if err := database.RequireAffectedRow(update, errWrongCurrentPassword); err != nil {
+		return err
+	}
+	// The row stays, because it holds the daily attempt count.
+	return tx.Model(&passwordReset{}).Where("user_id = ?", user.ID).Update("code_hash", "").Error
 }
 
 func (s *Service) hashSecret(secret string) (string, error) {

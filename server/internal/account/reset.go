@@ -31,7 +31,7 @@ If you didn't ask for it, ignore this e-mail. Your password stays the same.
 )
 
 var errInvalidResetCode = apperror.NewInvalidField("code",
-	"This code is wrong or has expired. Check it, or ask for a new one.")
+	"This code is wrong or has expired. Check it, or ask for a new one. You have 10 tries a day.")
 
 type passwordReset struct {
 	UserID           uuid.UUID `gorm:"primaryKey"`
@@ -89,16 +89,7 @@ func (s *Service) ResetPassword(ctx context.Context, input PasswordResetInput) e
 	if err != nil {
 		return err
 	}
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		deletion := tx.Where("code_hash = ?", reset.CodeHash).Delete(&reset)
-		if err := database.RequireAffectedRow(deletion, errInvalidResetCode); err != nil {
-			return err
-		}
-		if err := savePasswordHash(tx, reset.UserID, passwordHash); err != nil {
-			return err
-		}
-		return RevokeSessions(tx, reset.UserID)
-	})
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return consumeResetCode(tx, reset, passwordHash) })
 }
 
 // DeleteExpiredResetCodes keeps today's rows, because they hold the daily attempt count.
@@ -127,6 +118,22 @@ func countResetAttempt(db *gorm.DB, email string) (passwordReset, error) {
 			"attempt_date":        calendar.GetDate(now),
 		}).Error
 	return reset, err
+}
+
+// consumeResetCode reads the code again under the user's lock, so that only one request can use it.
+func consumeResetCode(tx *gorm.DB, reset passwordReset, passwordHash string) error {
+	user, err := LockUser(tx, reset.UserID)
+	if err != nil {
+		return err
+	}
+	unusedCode := tx.Where("user_id = ? AND code_hash = ?", user.ID, reset.CodeHash)
+	if _, err := database.FindRow[passwordReset](unusedCode, errInvalidResetCode); err != nil {
+		return err
+	}
+	if err := replaceCredential(tx, user, "password_hash", passwordHash); err != nil {
+		return err
+	}
+	return RevokeSessions(tx, user.ID)
 }
 
 func (s *Service) sendResetMail(ctx context.Context, user User, code string) {

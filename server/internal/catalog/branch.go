@@ -72,6 +72,10 @@ func (s *Service) CreateBranch(ctx context.Context, input BranchInput) (Branch, 
 func (s *Service) UpdateBranch(ctx context.Context, branchID uuid.UUID, input BranchInput) (Branch, error) {
 	branch := input.buildBranch(branchID)
 	return branch, s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// Locking every branch stops two admins from replacing two branches with each other.
+		if _, err := database.FindRows[Branch](tx.Clauses(database.ForUpdate).Order("id")); err != nil {
+			return err
+		}
 		update := tx.Select("*").Where("id = ?", branchID).Updates(&branch)
 		if err := database.RequireAffectedRow(update, errBranchNotFound); err != nil || branch.Active {
 			return err
@@ -94,18 +98,20 @@ func replaceBranch(tx *gorm.DB, branchID uuid.UUID, replacementID *uuid.UUID) er
 	if err != nil || !isInUse {
 		return err
 	}
-	replacement := tx.Clauses(database.ForShare).Where("id = ? AND active", lo.FromPtr(replacementID))
+	replacement := tx.Where("id = ? AND active", lo.FromPtr(replacementID))
 	if _, err := database.FindRow[Branch](replacement, errReplacementRequired); err != nil {
+		return err
+	}
+	// Packages are locked in id order and before their owners, as in a status batch.
+	movedPackages := tx.Raw(`UPDATE packages SET branch_id = ?
+		WHERE id IN (SELECT id FROM packages WHERE branch_id = ? AND is_open ORDER BY id FOR NO KEY UPDATE)
+		RETURNING id, user_id AS owner_id`, replacementID, branchID)
+	if err := publishReturnedRows(tx, realtime.Package, movedPackages); err != nil {
 		return err
 	}
 	movedUsers := tx.Raw(`UPDATE users SET default_branch_id = ? WHERE default_branch_id = ?
 		RETURNING id, id AS owner_id`, replacementID, branchID)
-	if err := publishReturnedRows(tx, realtime.User, movedUsers); err != nil {
-		return err
-	}
-	movedPackages := tx.Raw(`UPDATE packages SET branch_id = ? WHERE branch_id = ? AND is_open
-		RETURNING id, user_id AS owner_id`, replacementID, branchID)
-	return publishReturnedRows(tx, realtime.Package, movedPackages)
+	return publishReturnedRows(tx, realtime.User, movedUsers)
 }
 
 func publishReturnedRows(tx *gorm.DB, resource realtime.Resource, statement *gorm.DB) error {

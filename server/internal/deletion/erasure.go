@@ -50,13 +50,14 @@ func (s *Service) CompleteDeletion(ctx context.Context, userID uuid.UUID) error 
 	return err
 }
 
-// lockCustomerData stops a concurrent receipt from adding a package or advancing a pre-alert.
+// lockCustomerData stops a concurrent receipt from advancing a pre-alert or adding a package. A
+// receipt locks the pre-alert before its owner, so the other order would deadlock.
 func lockCustomerData(tx *gorm.DB, userID uuid.UUID) error {
-	user := tx.Clauses(database.ForDelete).Where("id = ? AND deletion_requested_at IS NOT NULL", userID)
-	if _, err := database.FindRow[account.User](user, errRequestNotFound); err != nil {
+	if _, err := parcel.LockPackages(tx.Select("id").Where("user_id = ?", userID)); err != nil {
 		return err
 	}
-	_, err := parcel.LockPackages(tx.Select("id").Where("user_id = ?", userID))
+	user := tx.Clauses(database.ForDelete).Where("id = ? AND deletion_requested_at IS NOT NULL", userID)
+	_, err := database.FindRow[account.User](user, errRequestNotFound)
 	return err
 }
 

@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"swallowtail/server/internal/account"
@@ -34,7 +35,7 @@ type ActionInput struct {
 	Reason        string `json:"reason" validate:"required_if=Action fail,max=500"`
 }
 
-var staffActionsByStatus = map[Status][]Action{
+var actionsByStatus = map[Status][]Action{
 	StatusRequested:      {ActionConfirm, ActionDispatch, ActionCancel},
 	StatusScheduled:      {ActionDispatch, ActionCancel},
 	StatusOutForDelivery: {ActionDeliver, ActionFail},
@@ -51,9 +52,6 @@ var (
 
 // ApplyAction updates a request and its packages in one transaction.
 func (s *Service) ApplyAction(ctx context.Context, actor account.User, requestID uuid.UUID, input ActionInput) (View, error) {
-	if !actor.IsStaff() && input.Action != ActionCancel {
-		return View{}, apperror.ErrForbidden
-	}
 	return database.RunInTransaction(ctx, s.DB, func(tx *gorm.DB) (View, error) {
 		request, packages, err := lockRequestWithPackages(tx, actor, requestID)
 		if err != nil {
@@ -77,24 +75,21 @@ func (s *Service) ApplyAction(ctx context.Context, actor account.User, requestID
 }
 
 func listAllowedActions(request Request, actor account.User, today calendar.Date) []Action {
-	staffActions := staffActionsByStatus[request.Status]
-	switch {
-	case actor.IsStaff() && request.ReturnedAt == nil:
-		return staffActions
-	case slices.Contains(staffActions, ActionCancel) && today <= getCancelDeadline(request.SlotDate):
-		return []Action{ActionCancel}
-	}
-	return []Action{}
+	return lo.Filter(actionsByStatus[request.Status], func(action Action, _ int) bool {
+		return checkActionAllowed(request, actor, action, today) == nil
+	})
 }
 
 func checkActionAllowed(request Request, actor account.User, action Action, today calendar.Date) error {
 	switch {
-	case slices.Contains(listAllowedActions(request, actor, today), action):
-		return nil
-	case !actor.IsStaff() && slices.Contains(staffActionsByStatus[request.Status], action):
+	case !actor.IsStaff() && action != ActionCancel:
+		return apperror.ErrForbidden
+	case !slices.Contains(actionsByStatus[request.Status], action) || request.ReturnedAt != nil:
+		return errActionNotAllowed
+	case !actor.IsStaff() && today > getCancelDeadline(request.SlotDate):
 		return errCancelTooLate
 	}
-	return errActionNotAllowed
+	return nil
 }
 
 // lockRequestWithPackages locks the packages before the request, in the order that a status batch

@@ -2,7 +2,6 @@ package delivery
 
 import (
 	"context"
-	"time"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -38,9 +37,6 @@ func (s *Service) SaveClosureDate(ctx context.Context, closure ClosureDate) (Clo
 
 // DeleteClosureDate reopens the date that dateText names as YYYY-MM-DD.
 func (s *Service) DeleteClosureDate(ctx context.Context, dateText string) error {
-	if _, err := time.Parse(time.DateOnly, dateText); err != nil {
-		return errClosureNotFound
-	}
 	deletion := s.DB.WithContext(ctx).Where("date::text = ?", dateText).Delete(&ClosureDate{})
 	return database.RequireAffectedRow(deletion, errClosureNotFound)
 }

@@ -69,11 +69,12 @@ func (u requestUpdate) fail(reason string) error {
 	return u.complete(StatusFailed)
 }
 
-// returnToBranch releases the packages that staff have not already moved on from the failure's hold.
+// returnToBranch lifts only the hold that the failure set. A package with a later event has been
+// released already, and may be on hold again for another reason.
 func (u requestUpdate) returnToBranch() error {
 	u.request.ReturnedAt = new(u.tx.NowFunc())
 	stillHeld := lo.Filter(u.packages, func(pkg parcel.Package, _ int) bool {
-		return pkg.Status == parcel.StatusOnHold && pkg.MainStatus == parcel.StatusReady
+		return pkg.Status == parcel.StatusOnHold && !pkg.LastEventAt.After(*u.request.CompletedAt)
 	})
 	return u.changePackageStatus(stillHeld, parcel.StatusChange{
 		Status: parcel.StatusReady, Note: "Back at the branch. Collect it, or book another delivery.",

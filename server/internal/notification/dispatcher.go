@@ -80,7 +80,8 @@ func (d *Dispatcher) DispatchPending(ctx context.Context) error {
 			return err
 		}
 		d.sendBatch(ctx, pushes)
-		if err := d.recordResults(db, pushes); err != nil {
+		// Also during shutdown, or the next instance would send the batch again.
+		if err := d.recordResults(d.DB.WithContext(context.WithoutCancel(ctx)), pushes); err != nil {
 			return err
 		}
 	}

@@ -35,7 +35,7 @@ const enqueueSQL = `
 	INSERT INTO pending_pushes (notification_id, session_id, due_at)
 	SELECT inserted.id, sessions.id, inserted.created_at
 	FROM inserted JOIN sessions USING (user_id)
-	WHERE NOT inserted.silent AND sessions.push_token IS NOT NULL
+	WHERE NOT inserted.silent AND sessions.push_token IS NOT NULL AND sessions.expires_at > inserted.created_at
 	ORDER BY inserted.id
 	FOR KEY SHARE OF sessions`
 

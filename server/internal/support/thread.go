@@ -65,18 +65,24 @@ func (s *Service) MarkRead(ctx context.Context, reader account.User, threadID uu
 		return err
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		columns := map[string]any{"unread_by_staff": 0, "unread_by_staff_since": nil}
-		if !reader.IsStaff() {
-			columns = map[string]any{"unread_by_user": 0}
-			if err := notification.MarkKindRead(tx, reader.ID, notification.KindSupport); err != nil {
-				return err
-			}
+		if reader.IsStaff() {
+			return updateThread(tx, threadID, "unread_by_staff > 0", map[string]any{"unread_by_staff": 0, "unread_by_staff_since": nil})
 		}
-		if err := tx.Table("support_threads").Where("user_id = ?", threadID).Updates(columns).Error; err != nil {
+		if err := updateThread(tx, threadID, "unread_by_user > 0", map[string]any{"unread_by_user": 0}); err != nil {
 			return err
 		}
-		return realtime.PublishForUser(tx, realtime.SupportThread, threadID)
+		return notification.MarkKindRead(tx, reader.ID, notification.KindSupport)
 	})
+}
+
+// updateThread does nothing unless the thread meets condition, so that opening a thread that is
+// already read makes no app refetch.
+func updateThread(tx *gorm.DB, threadID uuid.UUID, condition string, columns map[string]any) error {
+	update := tx.Table("support_threads").Where("user_id = ?", threadID).Where(condition).Updates(columns)
+	if update.Error != nil || update.RowsAffected == 0 {
+		return update.Error
+	}
+	return realtime.PublishForUser(tx, realtime.SupportThread, threadID)
 }
 
 const recordMessageSQL = `

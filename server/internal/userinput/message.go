@@ -1,6 +1,7 @@
 package userinput
 
 import (
+	"cmp"
 	"reflect"
 	"strconv"
 
@@ -15,6 +16,22 @@ const (
 	InvalidValueMessage = "This value isn't valid."
 )
 
+var fixedMessageByTag = map[string]string{
+	"required":         RequiredMessage,
+	"required_if":      RequiredMessage,
+	"required_with":    RequiredMessage,
+	"required_without": RequiredMessage,
+	"email":            "Enter an e-mail address like name@example.com.",
+	"area_code":        "Add the area code, such as 876 or 658.",
+	"phone_number":     "Enter a phone number like 876-555-0142.",
+	"no_extension":     "Enter a direct number, without an extension.",
+	"trn":              "A TRN has nine digits, like 123-456-789.",
+	"date":             "Choose a valid date.",
+	"parish":           "Choose one of the 14 parishes.",
+	"oneof":            "Choose one of the options.",
+	"unique":           "Each item can appear only once.",
+}
+
 var printer = message.NewPrinter(language.English)
 
 // FormatInteger returns value with thousands separators.
@@ -25,18 +42,6 @@ func FormatInteger(value int64) string {
 func describeFieldError(fieldError validator.FieldError) string {
 	limit, _ := strconv.Atoi(fieldError.Param())
 	switch fieldError.ActualTag() {
-	case "required", "required_if", "required_with", "required_without":
-		return RequiredMessage
-	case "email":
-		return "Enter an e-mail address like name@example.com."
-	case "date":
-		return "Choose a valid date."
-	case "parish":
-		return "Choose one of the 14 parishes."
-	case "oneof":
-		return "Choose one of the options."
-	case "unique":
-		return "Each item can appear only once."
 	case "gt":
 		return printer.Sprintf("Enter a number greater than %d.", limit)
 	case "gte":
@@ -56,6 +61,6 @@ func describeFieldError(fieldError validator.FieldError) string {
 	case "max_bytes":
 		return printer.Sprintf("Use %d characters or fewer. Accents and emoji count as more than one.", limit)
 	default:
-		return InvalidValueMessage
+		return cmp.Or(fixedMessageByTag[fieldError.ActualTag()], InvalidValueMessage)
 	}
 }

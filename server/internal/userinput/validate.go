@@ -52,11 +52,16 @@ func newValidator() *validator.Validate {
 		instance.RegisterValidation("date", isDate),
 		instance.RegisterValidation("parish", isParish),
 		instance.RegisterValidation("max_bytes", isWithinByteLimit),
+		instance.RegisterValidation("area_code", hasAreaCode),
+		instance.RegisterValidation("phone_number", isPhoneNumber),
+		instance.RegisterValidation("no_extension", hasNoExtension),
+		instance.RegisterValidation("trn", isTRN),
 	); err != nil {
 		panic(err)
 	}
 	instance.RegisterAlias("email_address", "max=254,email")
 	instance.RegisterAlias("password", "min=8,max_bytes=72") // bcrypt reads 72 bytes.
+	instance.RegisterAlias("phone", "min=1,max=40,area_code,phone_number,no_extension")
 	instance.RegisterAlias("dimension_in", "gt=0,lte=1000")
 	instance.RegisterAlias("cargo_weight_lb", "gt=0,lte=100000")
 	instance.RegisterAlias("declared_value_usd", "gt=0,lte=10000000")
