@@ -3,6 +3,7 @@ package manifest
 import (
 	"context"
 	"errors"
+	"regexp"
 	"strconv"
 
 	"github.com/google/uuid"
@@ -17,6 +18,9 @@ const (
 	// The built-in number format "@". It keeps a cell text even after someone edits it.
 	textNumberFormat = 49
 )
+
+// A reference such as "AIR 08/01" has characters that a file name cannot.
+var fileNameSeparatorPattern = regexp.MustCompile(`[^\pL\pN_]+`)
 
 type exportRow struct {
 	parcel.Package
@@ -67,7 +71,7 @@ func (s *Service) Export(ctx context.Context, manifestID uuid.UUID) (fileName st
 		return "", nil, err
 	}
 	workbook, err = buildWorkbook(rows)
-	return manifest.Reference + ".xlsx", workbook, err
+	return fileNameSeparatorPattern.ReplaceAllString(manifest.Reference, "-") + ".xlsx", workbook, err
 }
 
 func buildWorkbook(rows []exportRow) (content []byte, err error) {

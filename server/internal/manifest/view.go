@@ -14,6 +14,7 @@ import (
 type View struct {
 	Manifest
 	// Status is the most common main status of its packages, so one delayed box does not change it.
+	// Held packages stay behind, so they count only when it has no others.
 	Status                 parcel.Status `json:"status"`
 	HasDeparted            bool          `json:"hasDeparted"`
 	PackageCount           int           `json:"packageCount"`
@@ -34,7 +35,12 @@ const (
 	viewColumns = `manifests.*, totals.*, totals.status <> 'received_warehouse' AS has_departed`
 
 	totalsJoin = `CROSS JOIN LATERAL (
-		SELECT COALESCE(mode() WITHIN GROUP (ORDER BY main_status), 'received_warehouse') AS status,
+		SELECT
+			COALESCE(
+				mode() WITHIN GROUP (ORDER BY main_status) FILTER (WHERE status = main_status),
+				mode() WITHIN GROUP (ORDER BY main_status),
+				'received_warehouse'
+			) AS status,
 			count(*) AS package_count,
 			count(*) FILTER (WHERE ` + parcel.InvoiceUnapprovedSQL + `) AS unapproved_invoice_count,
 			sum(weight_lb) AS total_weight_lb,

@@ -5,10 +5,12 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"swallowtail/server/internal/account"
 	"swallowtail/server/internal/apperror"
+	"swallowtail/server/internal/database"
 	"swallowtail/server/internal/notification"
 	"swallowtail/server/internal/tracking"
 )
@@ -25,33 +27,39 @@ type CorrectionInput struct {
 	HeightIn       *float64   `json:"heightIn" validate:"omitnil,dimension_in"`
 }
 
-var (
-	errNumberInUse = apperror.NewInvalidField("trackingNumber", "Another package was already received under this number.")
-	errOnManifest  = apperror.NewConflict("on_manifest", "Remove this package from its manifest before changing its origin or mode.")
-)
+var errOnManifest = apperror.NewConflict("on_manifest", "Remove this package from its manifest before changing its origin or mode.")
 
 // Correct changes what staff recorded about a received package, and logs each changed field.
 // Setting the owner also assigns an unmatched package.
 func (s *Service) Correct(ctx context.Context, staff account.User, packageID uuid.UUID, input CorrectionInput) (View, error) {
-	return s.updatePackage(ctx, staff, packageID, func(tx *gorm.DB, pkg *Package) error {
-		if err := pkg.checkReceivedAndNotClosed(); err != nil {
-			return err
+	return database.RunInTransaction(ctx, s.DB, func(tx *gorm.DB) (View, error) {
+		if err := lockCurrentAndNewNumber(tx, staff, packageID, tracking.Normalize(lo.FromPtr(input.TrackingNumber))); err != nil {
+			return View{}, err
 		}
-		original := *pkg
-		if err := correctMeasurements(tx, pkg, input); err != nil {
-			return err
-		}
-		if err := correctOwner(tx, pkg, input.UserID); err != nil {
-			return err
-		}
-		if err := correctTrackingNumber(pkg, input.TrackingNumber); err != nil {
-			return err
-		}
-		if err := matchAgain(tx, original, pkg); err != nil {
-			return err
-		}
-		return logCorrections(tx, staff, original, *pkg)
+		return editPackage(tx, staff, packageID, func(tx *gorm.DB, pkg *Package) error {
+			return applyCorrection(tx, staff, pkg, input)
+		})
 	})
+}
+
+func applyCorrection(tx *gorm.DB, staff account.User, pkg *Package, input CorrectionInput) error {
+	if err := pkg.checkReceivedAndNotClosed(); err != nil {
+		return err
+	}
+	original := *pkg
+	if err := correctMeasurements(tx, pkg, input); err != nil {
+		return err
+	}
+	if err := correctOwner(tx, pkg, input.UserID); err != nil {
+		return err
+	}
+	if err := correctTrackingNumber(tx, pkg, input); err != nil {
+		return err
+	}
+	if err := matchAgain(tx, original, pkg); err != nil {
+		return err
+	}
+	return logCorrections(tx, staff, original, *pkg)
 }
 
 func (p *Package) checkReceivedAndNotClosed() error {
@@ -77,36 +85,27 @@ func correctMeasurements(tx *gorm.DB, pkg *Package, input CorrectionInput) error
 	return applyMeasurements(tx, pkg, corrected)
 }
 
-func correctTrackingNumber(pkg *Package, text *string) error {
-	if text == nil {
-		return nil
-	}
-	trackingNumber, err := tracking.Parse(*text)
-	pkg.setTrackingNumber(trackingNumber)
-	return err
-}
-
 // matchAgain merges the owner's pre-alert after a change of owner or number, and notifies a new owner.
 func matchAgain(tx *gorm.DB, original Package, pkg *Package) error {
-	hasNewNumber := pkg.TrackingNumber != original.TrackingNumber
-	hasNewOwner := func() bool { return pkg.UserID != nil && !original.isOwnedBy(*pkg.UserID) }
-	if !hasNewNumber && !hasNewOwner() {
+	isUnchanged := pkg.TrackingNumber == original.TrackingNumber && pkg.hasSameOwner(original)
+	if isUnchanged || pkg.MainStatus == StatusDelivered {
 		return nil
 	}
-	matches, err := lockTrackingNumber(tx, pkg.TrackingNumber)
+	matches, err := lockTrackingNumbers(tx, pkg.TrackingNumber)
 	if err != nil {
 		return err
-	}
-	if hasNewNumber && len(matches.received) > 0 {
-		return errNumberInUse
 	}
 	if preAlert, found := matches.findPreAlertFor(pkg.UserID); found {
 		if err := mergePreAlert(tx, preAlert, pkg); err != nil {
 			return err
 		}
 	}
-	if hasNewOwner() {
-		return notification.Enqueue(tx, buildStatusNotification(pkg, "We matched this package to your account."))
+	if pkg.hasSameOwner(original) {
+		return nil
 	}
-	return nil
+	return notification.Enqueue(tx, buildStatusNotification(pkg, "We matched this package to your account."))
+}
+
+func (p *Package) hasSameOwner(other Package) bool {
+	return lo.FromPtr(p.UserID) == lo.FromPtr(other.UserID)
 }

@@ -92,6 +92,9 @@ func (s *Service) ReviewInvoice(ctx context.Context, staff account.User, invoice
 		if _, err := database.FindRow[Document](current, errInvoiceReplaced); err != nil {
 			return err
 		}
+		if pkg.ClosedAt != nil {
+			return ErrClosed
+		}
 		if pkg.InvoiceStatus != InvoiceSubmitted {
 			return errInvoiceReviewed
 		}

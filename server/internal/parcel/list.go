@@ -39,7 +39,7 @@ var (
 // List returns a page of the packages that viewer may read: newest first, or in the customer's
 // order when filter asks for the pinned ones.
 func (s *Service) List(ctx context.Context, viewer account.User, filter ListFilter) (database.Page[View], error) {
-	query, key := filter.applyTo(queryViews(s.DB.WithContext(ctx), viewer)), newestFirst
+	query, key := filter.applyTo(queryViews(s.DB.WithContext(ctx), viewer), viewer.Role), newestFirst
 	if filter.Pinned != nil && *filter.Pinned {
 		query, key = query.Where("pinned_order IS NOT NULL"), pinnedOrder
 	} else if filter.Pinned != nil {
@@ -48,8 +48,8 @@ func (s *Service) List(ctx context.Context, viewer account.User, filter ListFilt
 	return findViewPage(query, viewer, key, filter.PageRequest)
 }
 
-func (f ListFilter) applyTo(query *gorm.DB) *gorm.DB {
-	query = f.SearchFilter.applyTo(query)
+func (f ListFilter) applyTo(query *gorm.DB, role account.Role) *gorm.DB {
+	query = f.SearchFilter.applyTo(query, role)
 	query = whereEqualIfSet(query, "status", f.Status)
 	query = whereEqualIfSet(query, "invoice_status", f.InvoiceStatus)
 	query = whereEqualIfSet(query, "user_id", f.UserID)

@@ -16,39 +16,45 @@ type trackingMatches struct {
 	received  []Package
 }
 
-// lockTrackingNumber serializes the transactions that match on trackingNumber. Row locks alone
-// cannot, because the row that a concurrent transaction is inserting is not visible yet.
-func lockTrackingNumber(tx *gorm.DB, trackingNumber string) (trackingMatches, error) {
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", trackingNumber).Error; err != nil {
-		return trackingMatches{}, err
-	}
-	packages, err := LockPackages(tx.Where("tracking_number = ? AND is_open", trackingNumber))
-	preAlerts, received := lo.FilterReject(packages, func(pkg Package, _ int) bool { return pkg.Status == StatusPreAlerted })
-	return trackingMatches{preAlerts: preAlerts, received: received}, err
-}
-
 func findOwnedBy(packages []Package, userID uuid.UUID) (Package, bool) {
 	return lo.Find(packages, func(pkg Package) bool { return pkg.isOwnedBy(userID) })
 }
 
+func hasOtherOwner(packages []Package, userID uuid.UUID) bool {
+	return lo.SomeBy(packages, func(pkg Package) bool { return pkg.UserID != nil && *pkg.UserID != userID })
+}
+
+// isContested reports whether a customer other than userID has a pre-alert or a box of the number.
+// The number alone then identifies no owner.
+func (m trackingMatches) isContested(userID uuid.UUID) bool {
+	return hasOtherOwner(m.preAlerts, userID) || hasOtherOwner(m.received, userID)
+}
+
 // findPreAlertFor returns the pre-alert that a received package merges with: that of its owner, or
-// the only one when ownerID is nil.
+// an uncontested one when ownerID is nil.
 func (m trackingMatches) findPreAlertFor(ownerID *uuid.UUID) (Package, bool) {
 	if ownerID != nil {
 		return findOwnedBy(m.preAlerts, *ownerID)
 	}
-	return lo.FirstOrEmpty(m.preAlerts), len(m.preAlerts) == 1
+	preAlert, found := lo.First(m.preAlerts)
+	return preAlert, found && !m.isContested(*preAlert.UserID)
+}
+
+// findDuplicate returns another package, received or not, that the owner of preAlert has pre-alerted.
+func (m trackingMatches) findDuplicate(preAlert Package) (Package, bool) {
+	return lo.Find(slices.Concat(m.preAlerts, m.received), func(pkg Package) bool {
+		return pkg.ID != preAlert.ID && pkg.isOwnedBy(*preAlert.UserID) && pkg.hasPreAlert()
+	})
 }
 
 // findClaimable returns the received package that a new pre-alert of userID merges into: their
-// own, or else an unmatched one for which no other customer has a pre-alert.
+// own, or else an unmatched one that is uncontested.
 func (m trackingMatches) findClaimable(userID uuid.UUID) (Package, bool) {
 	if own, found := findOwnedBy(m.received, userID); found {
 		return own, true
 	}
 	unmatched, found := lo.Find(m.received, func(pkg Package) bool { return pkg.UserID == nil })
-	hasCompetingPreAlert := lo.SomeBy(m.preAlerts, func(pkg Package) bool { return !pkg.isOwnedBy(userID) })
-	return unmatched, found && !hasCompetingPreAlert
+	return unmatched, found && !m.isContested(userID)
 }
 
 // mergePreAlert moves the data of preAlert onto received and deletes its row, if it has one.

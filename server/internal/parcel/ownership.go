@@ -9,7 +9,7 @@ import (
 	"swallowtail/server/internal/database"
 )
 
-const returnedPreAlertNote = "The package we received isn't yours after all. We kept your details as a pre-alert."
+const returnedPreAlertNote = "The package we received turned out to be a different one. We kept your details as a pre-alert."
 
 var errOwnerFixed = apperror.NewConflict("owner_fixed", "This package has cleared customs, so its owner can't be changed.")
 
@@ -70,7 +70,7 @@ func returnAsPreAlert(tx *gorm.DB, pkg Package) error {
 // findOrCreatePreAlert returns the pre-alert of pkg's owner and number. It exists already when
 // another box of that number was taken from them.
 func findOrCreatePreAlert(tx *gorm.DB, pkg Package) (Package, error) {
-	matches, err := lockTrackingNumber(tx, pkg.TrackingNumber)
+	matches, err := lockTrackingNumbers(tx, pkg.TrackingNumber)
 	if err != nil {
 		return Package{}, err
 	}

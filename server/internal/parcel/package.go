@@ -93,11 +93,6 @@ func FindPackage(db *gorm.DB, viewer account.User, packageID uuid.UUID) (Package
 	return database.FindRow[Package](viewer.RestrictToOwner(db.Where("id = ?", packageID), "user_id"), ErrNotFound)
 }
 
-// LockPackages returns the packages of query, locked in id order so that batches cannot deadlock.
-func LockPackages(query *gorm.DB) ([]Package, error) {
-	return database.FindRows[Package](query.Clauses(database.ForUpdate).Order("id"))
-}
-
 // ListIDs returns the id of each of packages.
 func ListIDs(packages []Package) []uuid.UUID {
 	return lo.Map(packages, func(pkg Package, _ int) uuid.UUID { return pkg.ID })
@@ -131,8 +126,9 @@ func (p *Package) isOwnedBy(userID uuid.UUID) bool {
 	return p.UserID != nil && *p.UserID == userID
 }
 
-func lockPackage(tx *gorm.DB, actor account.User, packageID uuid.UUID) (Package, error) {
-	return FindPackage(tx.Clauses(database.ForUpdate), actor, packageID)
+// hasPreAlert reports whether the package is, or was merged with, a pre-alert. Nothing else sets Store.
+func (p *Package) hasPreAlert() bool {
+	return p.Status == StatusPreAlerted || p.Store != ""
 }
 
 // savePackage inserts a new package or overwrites a locked one.
@@ -143,21 +139,27 @@ func savePackage(tx *gorm.DB, pkg *Package) error {
 	return PublishChanges(tx, *pkg)
 }
 
-// updatePackage locks a package that actor may read, applies edit, and saves it, in one transaction.
-func (s *Service) updatePackage(
-	ctx context.Context, actor account.User, packageID uuid.UUID, edit func(tx *gorm.DB, pkg *Package) error,
-) (View, error) {
+// editFunc changes a locked package in memory, and any related rows through tx.
+type editFunc func(tx *gorm.DB, pkg *Package) error
+
+// updatePackage runs editPackage in a transaction of its own.
+func (s *Service) updatePackage(ctx context.Context, actor account.User, packageID uuid.UUID, edit editFunc) (View, error) {
 	return database.RunInTransaction(ctx, s.DB, func(tx *gorm.DB) (View, error) {
-		pkg, err := lockPackage(tx, actor, packageID)
-		if err != nil {
-			return View{}, err
-		}
-		if err := edit(tx, &pkg); err != nil {
-			return View{}, err
-		}
-		if err := savePackage(tx, &pkg); err != nil {
-			return View{}, err
-		}
-		return findView(tx, actor, packageID)
+		return editPackage(tx, actor, packageID, edit)
 	})
+}
+
+// editPackage locks a package that actor may read, applies edit, and saves it.
+func editPackage(tx *gorm.DB, actor account.User, packageID uuid.UUID, edit editFunc) (View, error) {
+	pkg, err := lockPackage(tx, actor, packageID)
+	if err != nil {
+		return View{}, err
+	}
+	if err := edit(tx, &pkg); err != nil {
+		return View{}, err
+	}
+	if err := savePackage(tx, &pkg); err != nil {
+		return View{}, err
+	}
+	return findView(tx, actor, packageID)
 }

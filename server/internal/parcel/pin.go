@@ -11,6 +11,7 @@ import (
 
 	"swallowtail/server/internal/account"
 	"swallowtail/server/internal/apperror"
+	"swallowtail/server/internal/database"
 )
 
 // The pinned packages fit in one page.
@@ -28,18 +29,26 @@ type PinnedOrderInput struct {
 
 // Pin puts a package after the customer's other pinned packages.
 func (s *Service) Pin(ctx context.Context, customer account.User, packageID uuid.UUID) (View, error) {
-	return s.updatePackage(ctx, customer, packageID, func(tx *gorm.DB, pkg *Package) error {
-		if pkg.PinnedOrder != nil {
-			return nil
+	return database.RunInTransaction(ctx, s.DB, func(tx *gorm.DB) (View, error) {
+		// Concurrent pins would take the same position, and no reordering could separate them.
+		if _, err := account.LockUser(tx, customer.ID); err != nil {
+			return View{}, err
 		}
-		var positions []int
-		err := tx.Model(&Package{}).Where("user_id = ? AND pinned_order IS NOT NULL", customer.ID).Pluck("pinned_order", &positions).Error
-		if len(positions) >= maxPinnedCount {
-			return errTooManyPins
-		}
-		pkg.PinnedOrder = new(lo.Max(positions) + 1)
-		return err
+		return editPackage(tx, customer, packageID, assignLastPosition)
 	})
+}
+
+func assignLastPosition(tx *gorm.DB, pkg *Package) error {
+	if pkg.PinnedOrder != nil {
+		return nil
+	}
+	var positions []int
+	err := tx.Model(&Package{}).Where("user_id = ? AND pinned_order IS NOT NULL", pkg.UserID).Pluck("pinned_order", &positions).Error
+	if len(positions) >= maxPinnedCount {
+		return errTooManyPins
+	}
+	pkg.PinnedOrder = new(lo.Max(positions) + 1)
+	return err
 }
 
 // Unpin returns a package to the unpinned list.

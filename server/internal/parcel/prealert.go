@@ -32,18 +32,31 @@ var (
 
 // CreatePreAlert adds a package in the pre-alerted status, or merges into the received one.
 func (s *Service) CreatePreAlert(ctx context.Context, customer account.User, input PreAlertInput) (View, error) {
-	return s.savePreAlert(ctx, customer, input, func(*gorm.DB) (Package, error) {
-		preAlert := newPackage("")
-		preAlert.UserID, preAlert.AccountNumber = &customer.ID, *customer.AccountNumber
-		return preAlert, nil
+	preAlert := newPackage("")
+	preAlert.UserID, preAlert.AccountNumber = &customer.ID, *customer.AccountNumber
+	if err := input.applyTo(&preAlert); err != nil {
+		return View{}, err
+	}
+	return database.RunInTransaction(ctx, s.DB, func(tx *gorm.DB) (View, error) {
+		return savePreAlert(tx, customer, preAlert)
 	})
 }
 
 // UpdatePreAlert edits a package that is not received yet. A new tracking number is matched again,
 // so the result can be another package.
 func (s *Service) UpdatePreAlert(ctx context.Context, customer account.User, packageID uuid.UUID, input PreAlertInput) (View, error) {
-	return s.savePreAlert(ctx, customer, input, func(tx *gorm.DB) (Package, error) {
-		return lockPreAlert(tx, customer, packageID)
+	return database.RunInTransaction(ctx, s.DB, func(tx *gorm.DB) (View, error) {
+		if err := lockCurrentAndNewNumber(tx, customer, packageID, tracking.Normalize(input.TrackingNumber)); err != nil {
+			return View{}, err
+		}
+		preAlert, err := lockPreAlert(tx, customer, packageID)
+		if err != nil {
+			return View{}, err
+		}
+		if err := input.applyTo(&preAlert); err != nil {
+			return View{}, err
+		}
+		return savePreAlert(tx, customer, preAlert)
 	})
 }
 
@@ -69,37 +82,17 @@ func (s *Service) DeletePreAlert(ctx context.Context, customer account.User, pac
 	return err
 }
 
-// savePreAlert applies input to the pre-alert that loadPreAlert returns under the tracking number's lock.
-func (s *Service) savePreAlert(
-	ctx context.Context, customer account.User, input PreAlertInput, loadPreAlert func(tx *gorm.DB) (Package, error),
-) (View, error) {
+func (input PreAlertInput) applyTo(preAlert *Package) error {
 	trackingNumber, err := tracking.Parse(input.TrackingNumber)
 	if err != nil {
-		return View{}, err
+		return err
 	}
-	return database.RunInTransaction(ctx, s.DB, func(tx *gorm.DB) (View, error) {
-		matches, err := lockTrackingNumber(tx, trackingNumber)
-		if err != nil {
-			return View{}, err
-		}
-		preAlert, err := loadPreAlert(tx)
-		if err != nil {
-			return View{}, err
-		}
-		if err := input.applyTo(&preAlert, trackingNumber); err != nil {
-			return View{}, err
-		}
-		packageID, err := storeOrMergePreAlert(tx, preAlert, matches)
-		if err != nil {
-			return View{}, err
-		}
-		return findView(tx, customer, packageID)
-	})
-}
-
-func (input PreAlertInput) applyTo(preAlert *Package, trackingNumber string) error {
 	if preAlert.InvoiceStatus == InvoiceApproved && input.DeclaredValueUSD != lo.FromPtr(preAlert.DeclaredValueUSD) {
 		return errValueLocked
+	}
+	if trackingNumber != preAlert.TrackingNumber {
+		// An approval is for one shipment, and another number can be another shipment.
+		preAlert.InvoiceState = preAlert.withoutApproval()
 	}
 	preAlert.setTrackingNumber(trackingNumber)
 	preAlert.Store, preAlert.Description, preAlert.DeclaredValueUSD = input.Store, input.Description, &input.DeclaredValueUSD
@@ -107,11 +100,23 @@ func (input PreAlertInput) applyTo(preAlert *Package, trackingNumber string) err
 	return nil
 }
 
+func savePreAlert(tx *gorm.DB, customer account.User, preAlert Package) (View, error) {
+	matches, err := lockTrackingNumbers(tx, preAlert.TrackingNumber)
+	if err != nil {
+		return View{}, err
+	}
+	if duplicate, found := matches.findDuplicate(preAlert); found {
+		return View{}, errDuplicatePreAlert.WithDetail("packageId", duplicate.ID)
+	}
+	packageID, err := storeOrMergePreAlert(tx, preAlert, matches)
+	if err != nil {
+		return View{}, err
+	}
+	return findView(tx, customer, packageID)
+}
+
 // storeOrMergePreAlert returns the id of the package that holds the pre-alert's data afterwards.
 func storeOrMergePreAlert(tx *gorm.DB, preAlert Package, matches trackingMatches) (uuid.UUID, error) {
-	if existing, found := findOwnedBy(matches.preAlerts, *preAlert.UserID); found && existing.ID != preAlert.ID {
-		return uuid.Nil, errDuplicatePreAlert.WithDetail("packageId", existing.ID)
-	}
 	if received, found := matches.findClaimable(*preAlert.UserID); found {
 		if err := mergePreAlert(tx, preAlert, &received); err != nil {
 			return uuid.Nil, err

@@ -32,7 +32,7 @@ func (s *Service) Receive(ctx context.Context, staff account.User, input Receipt
 		return View{}, err
 	}
 	return database.RunInTransaction(ctx, s.DB, func(tx *gorm.DB) (View, error) {
-		matches, err := lockTrackingNumber(tx, trackingNumber)
+		matches, err := lockTrackingNumbers(tx, trackingNumber)
 		if err != nil {
 			return View{}, err
 		}

@@ -18,21 +18,21 @@ type SearchFilter struct {
 	Tag    string `form:"tag" validate:"max=40"`
 }
 
-func (f SearchFilter) applyTo(query *gorm.DB) *gorm.DB {
+func (f SearchFilter) applyTo(query *gorm.DB, role account.Role) *gorm.DB {
 	query = whereEqualIfSet(query, "origin", f.Origin)
 	query = whereEqualIfSet(query, "mode", f.Mode)
 	if f.Tag != "" {
 		query = query.Where("lower(?) IN (SELECT lower(tag) FROM jsonb_array_elements_text(tags) AS tag)", normalizeTag(f.Tag))
 	}
 	if f.Search != "" {
-		query = query.Where(buildSearchCondition(f.Search))
+		query = query.Where(buildSearchCondition(f.Search, role))
 	}
 	return query
 }
 
 // buildSearchCondition matches every word in the description or store, a part of the tracking
-// number, or the owner's account number.
-func buildSearchCondition(search string) clause.Expression {
+// number, or for staff the owner's account number. A customer's own would match all their packages.
+func buildSearchCondition(search string, role account.Role) clause.Expression {
 	wordMatch, numberMatch, accountMatch := gorm.Expr("false"), gorm.Expr("false"), gorm.Expr("false")
 	for index, word := range userinput.SplitWords(search) {
 		containsWord := gorm.Expr("description || ' ' || store ILIKE ?", database.BuildContainsPattern(word))
@@ -44,7 +44,7 @@ func buildSearchCondition(search string) clause.Expression {
 	if number := tracking.Normalize(search); number != "" {
 		numberMatch = gorm.Expr("tracking_number LIKE ?", database.BuildContainsPattern(number))
 	}
-	if accountNumber, isValid := account.NormalizeNumber(search); isValid {
+	if accountNumber, isValid := account.NormalizeNumber(search); isValid && role != account.RoleCustomer {
 		accountMatch = gorm.Expr("user_id = (SELECT id FROM users WHERE users.account_number = ?)", accountNumber)
 	}
 	return gorm.Expr("((?) OR ? OR ?)", wordMatch, numberMatch, accountMatch)

@@ -37,6 +37,9 @@ func (s Selection) buildQuery(db *gorm.DB) (*gorm.DB, error) {
 // checkBatchRules refuses what the status machine allows but a batch does not. isDispatched says
 // whether pkg is on a delivery request that has left the branch.
 func (s Selection) checkBatchRules(pkg Package, target Status, isDispatched bool) *apperror.Error {
+	if pkg.ClosedAt != nil {
+		return ErrClosed
+	}
 	if s.ManifestID != nil && pkg.Status.IsSideState() {
 		return errHeldOnManifest
 	}

@@ -4,6 +4,8 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+
+	"swallowtail/server/internal/account"
 )
 
 // StatusGroupCounts is the number of packages under each tab.
@@ -37,6 +39,6 @@ func (s *Service) GetSummary(ctx context.Context, userID uuid.UUID, filter Searc
 	var summary Summary
 	query := s.DB.WithContext(ctx).Table("packages").
 		Select(StatusGroupCountColumns+", "+distinctTagsColumn, userID).Where("user_id = ?", userID)
-	err := filter.applyTo(query).Take(&summary).Error
+	err := filter.applyTo(query, account.RoleCustomer).Take(&summary).Error
 	return summary, err
 }

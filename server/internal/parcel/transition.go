@@ -2,6 +2,7 @@ package parcel
 
 import (
 	"context"
+	"maps"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -59,17 +60,25 @@ func (s *Service) Close(ctx context.Context, admin account.User, packageID uuid.
 func writeStatus(tx *gorm.DB, staff account.User, packageIDs []uuid.UUID, change StatusChange) error {
 	columns := map[string]any{"status": change.Status, "last_event_at": tx.NowFunc()}
 	if !change.Status.IsSideState() {
-		columns["main_status"] = change.Status
-		columns["branch_id"], columns["recipient_name"] = nil, ""
-		if !change.Status.isBefore(StatusReady) {
-			columns["branch_id"] = gorm.Expr(effectiveBranchSQL)
-		}
-		if change.Status == StatusDelivered {
-			columns["recipient_name"] = change.RecipientName
-		}
+		maps.Copy(columns, buildMainStatusColumns(change))
 	}
 	if err := tx.Model(&Package{}).Where("id IN ?", packageIDs).Updates(columns).Error; err != nil {
 		return err
 	}
 	return recordEvents(tx, packageIDs, eventDetails{note: change.Note, location: change.Location, staffID: &staff.ID})
+}
+
+func buildMainStatusColumns(change StatusChange) map[string]any {
+	columns := map[string]any{"main_status": change.Status, "branch_id": nil, "recipient_name": ""}
+	if !change.Status.isBefore(StatusReady) {
+		columns["branch_id"] = gorm.Expr(effectiveBranchSQL)
+	}
+	if change.Status == StatusDelivered {
+		columns["recipient_name"] = change.RecipientName
+	} else {
+		// The number of a package whose delivery is undone may have been reused since. As an additional
+		// box, it cannot violate packages_receipt_key.
+		columns["additional_box_id"] = gorm.Expr("CASE WHEN main_status = 'delivered' THEN id ELSE additional_box_id END")
+	}
+	return columns
 }

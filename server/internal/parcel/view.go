@@ -103,9 +103,10 @@ func (v *View) calculateEstimate() *pricing.Estimate {
 
 // calculateReadyWindow counts from clearance: the later of the customs event and the approval.
 func (v *View) calculateReadyWindow() *DateRange {
-	if v.Mode != ModeAir || v.Status != StatusCustoms || v.InvoiceApprovedAt == nil {
+	if v.Mode != ModeAir || v.MainStatus != StatusCustoms || v.InvoiceApprovedAt == nil || v.ClosedAt != nil {
 		return nil
 	}
-	clearanceDate := calendar.GetDate(lo.Latest(v.LastEventAt, *v.InvoiceApprovedAt))
+	customsEvent, _, _ := lo.FindLastIndexOf(v.Events, func(event StatusEvent) bool { return event.Status == StatusCustoms })
+	clearanceDate := calendar.GetDate(lo.Latest(customsEvent.At, *v.InvoiceApprovedAt))
 	return &DateRange{From: clearanceDate.AddDays(minDaysUntilReady), To: clearanceDate.AddDays(maxDaysUntilReady)}
 }

@@ -114,9 +114,10 @@ func (s *Service) SaveCard(ctx context.Context, input RateCardInput) (RateCard, 
 
 // assignToUnpricedPackages prices the packages that were received while their mode had no card.
 func assignToUnpricedPackages(tx *gorm.DB, card RateCard) error {
-	return tx.Table("packages").
-		Where("rate_card_id IS NULL AND rate_mode = ? AND received_at >= ?", card.Mode, card.EffectiveFrom.StartTime()).
-		Update("rate_card_id", card.ID).Error
+	// Locked in id order, as a status batch locks them.
+	unpriced := tx.Table("packages").Select("id").Clauses(database.ForUpdate).Order("id").
+		Where("rate_card_id IS NULL AND rate_mode = ? AND received_at >= ?", card.Mode, card.EffectiveFrom.StartTime())
+	return tx.Table("packages").Where("id IN (?)", unpriced).Update("rate_card_id", card.ID).Error
 }
 
 // FindCardInForce returns the card of mode that is in force on date.

@@ -43,10 +43,15 @@ func Normalize(text string) string {
 
 func countNonEmptyLines(text string) int {
 	lineCount := 0
-	for line := range strings.Lines(strings.ReplaceAll(text, "\r", "\n")) {
+	for line := range strings.FieldsFuncSeq(text, isLineBreak) {
 		if userinput.CompactIdentifier(line) != "" {
 			lineCount++
 		}
 	}
 	return lineCount
+}
+
+// isLineBreak also matches the breaks that word processors and note apps put in copied text.
+func isLineBreak(character rune) bool {
+	return strings.ContainsRune("\n\r\v\f\u0085\u2028\u2029", character)
 }
