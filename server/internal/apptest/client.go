@@ -3,8 +3,10 @@ package apptest
 import (
 	"bytes"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
+	"maps"
 	"mime/multipart"
 	"net/http"
 	"testing"
@@ -16,6 +18,9 @@ import (
 	"swallowtail/server/internal/apperror"
 )
 
+// httpClient has its own transport, because closing any httptest.Server interrupts the default one.
+var httpClient = &http.Client{Transport: &http.Transport{}}
+
 // Fields is a JSON object, or the fields of a multipart form.
 type Fields = map[string]any
 
@@ -25,7 +30,8 @@ type Client struct {
 	Token   string
 	User    account.User
 
-	t *testing.T
+	header http.Header
+	t      *testing.T
 }
 
 // Response is an answer that conforms to openapi.yaml.
@@ -34,12 +40,29 @@ type Response struct {
 	Header http.Header
 	Body   []byte
 
-	t *testing.T
+	request *http.Request
+	t       *testing.T
 }
 
 // WithT returns a copy of c that reports failures to a subtest.
 func (c *Client) WithT(t *testing.T) *Client {
-	return &Client{BaseURL: c.BaseURL, Token: c.Token, User: c.User, t: t}
+	client := *c
+	client.t = t
+	return &client
+}
+
+// WithBaseURL returns a copy of c that calls another instance.
+func (c *Client) WithBaseURL(baseURL string) *Client {
+	client := *c
+	client.BaseURL = baseURL
+	return &client
+}
+
+// WithHeader returns a copy of c that adds a header to each request.
+func (c *Client) WithHeader(name, value string) *Client {
+	client := *c
+	client.header = lo.Assign(c.header, http.Header{http.CanonicalHeaderKey(name): {value}})
+	return &client
 }
 
 // Get sends a GET request.
@@ -59,10 +82,55 @@ func (c *Client) Patch(path string, body any) Response {
 	return c.sendJSON(http.MethodPatch, path, body)
 }
 
-// PostMultipart sends a form. A []byte value becomes a file part.
+// PostMultipart sends the form of EncodeMultipart.
 func (c *Client) PostMultipart(path string, fields Fields) Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
+	contentType, body := EncodeMultipart(fields)
+	return c.SendRequest(http.MethodPost, path, contentType, body)
+}
+
+// SendRequest sends any body, and fails the test if the response breaks the contract.
+func (c *Client) SendRequest(method, path, contentType string, body io.Reader) Response {
+	c.t.Helper()
+	response, err := c.TryRequest(method, path, contentType, body)
+	require.NoError(c.t, err)
+	require.NoError(c.t, validateAgainstContract(response), "%s %s answered %d", method, path, response.Status)
+	return response
+}
+
+// TryRequest returns a transport error and does not check the contract. Any goroutine can call it.
+func (c *Client) TryRequest(method, path, contentType string, body io.Reader) (Response, error) {
+	request, err := http.NewRequestWithContext(c.t.Context(), method, c.BaseURL+path, body)
+	if err != nil {
+		return Response{}, err
+	}
+	request.Header.Set("Content-Type", contentType)
+	if c.Token != "" {
+		request.Header.Set("Authorization", "Bearer "+c.Token)
+	}
+	maps.Copy(request.Header, c.header)
+	response, err := httpClient.Do(request)
+	if err != nil {
+		return Response{}, err
+	}
+	responseBody, err := io.ReadAll(response.Body)
+	return Response{Status: response.StatusCode, Header: response.Header, Body: responseBody, request: request, t: c.t},
+		errors.Join(err, response.Body.Close())
+}
+
+func (c *Client) sendJSON(method, path string, value any) Response {
+	contentType, body := EncodeJSON(value)
+	return c.SendRequest(method, path, contentType, body)
+}
+
+// EncodeJSON returns value as a request body.
+func EncodeJSON(value any) (contentType string, body *bytes.Buffer) {
+	return "application/json", bytes.NewBuffer(lo.Must(json.Marshal(value)))
+}
+
+// EncodeMultipart returns fields as a request body. A []byte value becomes a file part.
+func EncodeMultipart(fields Fields) (contentType string, body *bytes.Buffer) {
+	body = &bytes.Buffer{}
+	form := multipart.NewWriter(body)
 	for name, value := range fields {
 		if content, isFile := value.([]byte); isFile {
 			lo.Must(lo.Must(form.CreateFormFile(name, "upload.pdf")).Write(content))
@@ -71,30 +139,7 @@ func (c *Client) PostMultipart(path string, fields Fields) Response {
 		}
 	}
 	lo.Must0(form.Close())
-	return c.SendRequest(http.MethodPost, path, form.FormDataContentType(), &body)
-}
-
-// SendRequest sends any body, and fails the test if the response breaks the contract.
-func (c *Client) SendRequest(method, path, contentType string, body io.Reader) Response {
-	c.t.Helper()
-	request, err := http.NewRequestWithContext(c.t.Context(), method, c.BaseURL+path, body)
-	require.NoError(c.t, err)
-	request.Header.Set("Content-Type", contentType)
-	if c.Token != "" {
-		request.Header.Set("Authorization", "Bearer "+c.Token)
-	}
-	httpResponse, err := http.DefaultClient.Do(request)
-	require.NoError(c.t, err)
-	defer func() { require.NoError(c.t, httpResponse.Body.Close()) }()
-	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, t: c.t}
-	response.Body, err = io.ReadAll(httpResponse.Body)
-	require.NoError(c.t, err)
-	require.NoError(c.t, validateAgainstContract(request, response), "%s %s answered %d", method, path, response.Status)
-	return response
-}
-
-func (c *Client) sendJSON(method, path string, body any) Response {
-	return c.SendRequest(method, path, "application/json", bytes.NewReader(lo.Must(json.Marshal(body))))
+	return form.FormDataContentType(), body
 }
 
 // RequireSuccess fails the test unless the status is 2xx.

@@ -27,7 +27,8 @@ var loadContractRouter = sync.OnceValue(func() routers.Router {
 	return lo.Must(gorillamux.NewRouter(LoadContract()))
 })
 
-func validateAgainstContract(request *http.Request, response Response) error {
+func validateAgainstContract(response Response) error {
+	request := response.request
 	route, pathParameters, err := loadContractRouter().FindRoute(request)
 	if err != nil {
 		return err

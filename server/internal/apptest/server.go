@@ -3,29 +3,21 @@
 package apptest
 
 import (
-	"context"
 	"crypto/rand"
 	"log/slog"
 	"net/http/httptest"
-	"strings"
 	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
 
-	"swallowtail/server/dev/devdb"
 	"swallowtail/server/dev/pushfake"
 	"swallowtail/server/internal/account"
 	"swallowtail/server/internal/app"
 	"swallowtail/server/internal/catalog"
 	"swallowtail/server/internal/database"
 )
-
-// Test packages run in parallel, and PostgreSQL allows 100 connections by default.
-const maxConnectionCount = 4
-
-var databaseSemaphore = make(chan struct{}, 2)
 
 // Server is a running instance with one branch, one staff member and one admin. Its scheduled jobs
 // do not run: a test calls them.
@@ -87,15 +79,9 @@ func (s *Server) StartInstance(options ...Option) (*app.App, string) {
 	return instance, httpServer.URL
 }
 
-// CreateDatabase returns the URL of an empty database that is dropped when t ends. It waits while
-// two other tests of the package hold one, so a test calls it once, after t.Parallel.
-func CreateDatabase(t *testing.T) string {
-	t.Helper()
-	databaseSemaphore <- struct{}{}
-	t.Cleanup(func() { <-databaseSemaphore })
-	databaseURL, err := devdb.BuildURL("_test_" + strings.ToLower(rand.Text()[:12]))
-	require.NoError(t, err)
-	require.NoError(t, devdb.Create(t.Context(), databaseURL))
-	t.Cleanup(func() { require.NoError(t, devdb.Drop(context.Background(), databaseURL)) })
-	return databaseURL
+// WithT returns a copy of s whose builders and clients report failures to a subtest.
+func (s *Server) WithT(t *testing.T) *Server {
+	server := *s
+	server.t, server.Anonymous, server.Staff, server.Admin = t, s.Anonymous.WithT(t), s.Staff.WithT(t), s.Admin.WithT(t)
+	return &server
 }

@@ -11,6 +11,9 @@ const subscriberQueueSize = 256
 type Hub struct {
 	mutex                 sync.RWMutex
 	subscribersByAudience map[string]map[*subscriber]struct{}
+	// listening is closed by markListening, after the first LISTEN.
+	listening     chan struct{}
+	markListening func()
 }
 
 type subscriber struct {
@@ -19,12 +22,19 @@ type subscriber struct {
 	disconnect context.CancelFunc
 }
 
-// NewHub returns a hub with no sockets. It receives updates once Listen runs.
+// NewHub returns a hub with no sockets. It serves sockets once Listen runs.
 func NewHub() *Hub {
-	return &Hub{subscribersByAudience: map[string]map[*subscriber]struct{}{}}
+	listening := make(chan struct{})
+	return &Hub{
+		subscribersByAudience: map[string]map[*subscriber]struct{}{},
+		listening:             listening,
+		markListening:         sync.OnceFunc(func() { close(listening) }),
+	}
 }
 
+// subscribe waits for the first LISTEN, so that s misses no update that is published afterwards.
 func (h *Hub) subscribe(s *subscriber) {
+	<-h.listening
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	for _, audience := range s.audiences {

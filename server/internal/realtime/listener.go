@@ -14,13 +14,18 @@ import (
 const (
 	everyoneAudience = "everyone"
 	reconnectDelay   = 500 * time.Millisecond
+	connectTimeout   = 5 * time.Second
 )
 
 // Listen forwards published updates to the hub's sockets until ctx ends, then closes the sockets.
 // It reconnects to databaseURL by itself.
 func (h *Hub) Listen(ctx context.Context, databaseURL string, logger *slog.Logger) {
 	listener := &pgxlisten.Listener{
-		Connect:        func(ctx context.Context) (*pgx.Conn, error) { return pgx.Connect(ctx, databaseURL) },
+		Connect: func(ctx context.Context) (*pgx.Conn, error) {
+			ctx, cancel := context.WithTimeout(ctx, connectTimeout)
+			defer cancel()
+			return pgx.Connect(ctx, databaseURL)
+		},
 		ReconnectDelay: reconnectDelay,
 		LogError: func(ctx context.Context, err error) {
 			if ctx.Err() == nil {
@@ -52,5 +57,6 @@ func (c channelHandler) HandleBacklog(context.Context, string, *pgx.Conn) error 
 	for _, resource := range allResources {
 		c.hub.broadcast(everyoneAudience, Update{Resource: resource})
 	}
+	c.hub.markListening()
 	return nil
 }
