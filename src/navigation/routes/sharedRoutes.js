@@ -1,1 +1,3 @@
-export const sharedRoutes = [];
+import { FileViewerScreen } from '../../screens/shared/FileViewerScreen';
+
+export const sharedRoutes = [{ name: 'FileViewer', component: FileViewerScreen }];

@@ -1,0 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
+import { listWarehouseAddresses } from '../services/warehouseAddresses';
+
+export function useWarehouseAddresses() {
+  return useQuery({
+    queryKey: ['warehouseAddresses'],
+    queryFn: listWarehouseAddresses,
+    // The lines contain the user's name.
+    meta: { resources: ['warehouseAddress', 'user'], isPersisted: true },
+  });
+}
