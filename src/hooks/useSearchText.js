@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+
+const DEBOUNCE_MS = 250;
+const MAX_SEARCH_LENGTH = 200;
+
+/**
+ * The state of a SearchField, which takes `inputProps`. `searchText` is the trimmed text once
+ * typing pauses, and is blank as soon as the field is.
+ * @returns {{ searchText: string, inputProps: { value: string, maxLength: number, onChangeText: (text: string) => void } }}
+ */
+export function useSearchText() {
+  const [value, setValue] = useState('');
+  const trimmedText = value.trim();
+  const [debouncedText] = useDebounce(trimmedText, DEBOUNCE_MS);
+
+  return {
+    searchText: trimmedText && debouncedText,
+    inputProps: { value, maxLength: MAX_SEARCH_LENGTH, onChangeText: setValue },
+  };
+}

@@ -1,0 +1,6 @@
+import { apiClient } from './apiClient';
+
+/** @returns {Promise<import('./schema').Today>} */
+export function getToday() {
+  return apiClient.get('/today');
+}
