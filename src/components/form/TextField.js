@@ -7,6 +7,8 @@ import { TextInput } from '../base/TextInput';
 import { Field } from './Field';
 import { InputFrame } from './InputFrame';
 
+const MAX_LINE_LENGTH = 24;
+
 function renderAffix(affix) {
   return typeof affix === 'string' ? (
     <Text color="textMuted" style={styles.affix}>
@@ -17,10 +19,22 @@ function renderAffix(affix) {
   );
 }
 
+function getLineBreakProps(text = '') {
+  return {
+    multiline: true,
+    blurOnSubmit: true,
+    rows: text.length > MAX_LINE_LENGTH || text.includes('\n') ? 2 : 1,
+    style: styles.padded,
+  };
+}
+
 /**
  * `prefix` and `suffix` are a unit or an element inside the frame. `style` applies to the whole
- * field, and other props go to the TextInput.
- * @param {import('./Field').FieldProps & { prefix?: React.ReactNode, suffix?: React.ReactNode }} props
+ * field, and other props go to the TextInput. `keepsLineBreaks` looks like one line but keeps the
+ * line breaks of pasted text, which a single-line input drops.
+ * @param {import('./Field').FieldProps & {
+ *   prefix?: React.ReactNode, suffix?: React.ReactNode, keepsLineBreaks?: boolean,
+ * }} props
  */
 export function TextField({
   control,
@@ -30,6 +44,7 @@ export function TextField({
   hint,
   prefix,
   suffix,
+  keepsLineBreaks = false,
   style,
   ...inputProps
 }) {
@@ -57,6 +72,7 @@ export function TextField({
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
+          {...(keepsLineBreaks && getLineBreakProps(value))}
           {...inputProps}
         />
         {renderAffix(suffix)}
@@ -67,6 +83,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   affix: { flexShrink: 0 },
+  padded: { paddingTop: 13, paddingBottom: 13 },
   multiline: {
     minHeight: 96,
     paddingTop: spacing.md,
