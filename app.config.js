@@ -1,11 +1,6 @@
 const { version } = require('./package.json');
 const { parseApiUrl } = require('./src/platform/apiUrl');
 
-// Expo sets NODE_ENV to production when it bundles a release, so a bad address fails the build.
-if (process.env.NODE_ENV === 'production') {
-  parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
-}
-
 const APPLICATION_ID = 'com.swallowtailjamaica.app';
 const BRAND_COLOR = '#157347';
 const BRAND_BACKGROUND = '#0B3524';
@@ -16,7 +11,7 @@ const photosPermission = 'Swallowtail uses the photos you choose as invoices and
 const locationWhenInUsePermission =
   'Swallowtail uses your location to pin a delivery address, so our driver can find you.';
 
-module.exports = {
+const config = {
   name: 'Swallowtail',
   slug: 'swallowtail',
   scheme: 'swallowtail',
@@ -69,4 +64,13 @@ module.exports = {
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
   ],
+};
+
+// A function, because Expo loads this file once, before it sets NODE_ENV and reads .env. A release
+// is bundled with NODE_ENV=production, so a missing or non-HTTPS address fails that build.
+module.exports = () => {
+  if (process.env.NODE_ENV === 'production') {
+    parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
+  }
+  return config;
 };
