@@ -1,7 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import logins from '../../dev/logins.json';
 import { createApiClient } from './api';
-import { serverUrls } from './servers';
+import { databaseUrls, serverUrls } from './servers';
 
 /**
  * @typedef {object} Account
@@ -29,7 +30,7 @@ export async function signIn({ email, password }, apiUrl = serverUrls.api) {
 }
 
 export function generateEmail() {
-  return `customer-${randomUUID().slice(0, 8)}@example.com`;
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 /**
@@ -50,4 +51,18 @@ export async function registerCustomer(overrides, apiUrl = serverUrls.api) {
     ...overrides,
   };
   return buildAccount(registration, await api.post('/auth/register', registration), apiUrl);
+}
+
+/**
+ * Runs `create-admin` against the empty server's database, and signs in as that admin.
+ * @returns {Promise<Account>}
+ */
+export function createAdmin() {
+  const login = { email: generateEmail(), password: randomUUID() };
+  const flags = ['--email', login.email, '--name', 'Denise Walker'];
+  execFileSync('go', ['-C', 'server', 'run', './cmd/swallowtail', 'create-admin', ...flags], {
+    env: { ...process.env, DATABASE_URL: databaseUrls.emptyApi },
+    input: `${login.password}\n`,
+  });
+  return signIn(login, serverUrls.emptyApi);
 }

@@ -22,24 +22,33 @@ export const serverUrls = {
   inbox: `http://${HOST}:${ports.inbox}`,
 };
 
-function defineApiServer({ port, databaseSuffix, hasDemoData }) {
+function deriveDatabaseUrl(suffix) {
   const databaseUrl = new URL(process.env.DATABASE_URL);
-  databaseUrl.pathname += `_${databaseSuffix}`;
+  databaseUrl.pathname += suffix;
+  return databaseUrl.href;
+}
+
+export const databaseUrls = {
+  api: deriveDatabaseUrl('_e2e'),
+  emptyApi: deriveDatabaseUrl('_e2e_empty'),
+};
+
+function defineApiServer(name, { hasDemoData }) {
   return {
     command: `go -C server run ./dev -reset -seed=${hasDemoData}`,
-    url: `http://${HOST}:${port}/healthz`,
+    url: `${serverUrls[name]}/healthz`,
     env: {
-      DATABASE_URL: databaseUrl.href,
-      HTTP_ADDR: `${HOST}:${port}`,
+      DATABASE_URL: databaseUrls[name],
+      HTTP_ADDR: `${HOST}:${ports[name]}`,
       SMTP_URL: `smtp://${HOST}:${ports.smtp}?tls=none`,
-      UPLOAD_DIR: path.resolve('test-results', `uploads_${databaseSuffix}`),
+      UPLOAD_DIR: path.resolve('test-results', 'uploads', name),
     },
   };
 }
 
 const servers = [
-  defineApiServer({ port: ports.api, databaseSuffix: 'e2e', hasDemoData: true }),
-  defineApiServer({ port: ports.emptyApi, databaseSuffix: 'e2e_empty', hasDemoData: false }),
+  defineApiServer('api', { hasDemoData: true }),
+  defineApiServer('emptyApi', { hasDemoData: false }),
   {
     command: `npx maildev --ip ${HOST} --smtp ${ports.smtp} --web-ip ${HOST} --web ${ports.inbox}`,
     url: serverUrls.inbox,
