@@ -31,9 +31,10 @@ function getLineBreakProps(text = '') {
 /**
  * `prefix` and `suffix` are a unit or an element inside the frame. `style` applies to the whole
  * field, and other props go to the TextInput. `keepsLineBreaks` looks like one line but keeps the
- * line breaks of pasted text, which a single-line input drops.
+ * line breaks of pasted text, which a single-line input drops. `hideError` leaves the message to an
+ * enclosing Field.
  * @param {import('./Field').FieldProps & {
- *   prefix?: React.ReactNode, suffix?: React.ReactNode, keepsLineBreaks?: boolean,
+ *   prefix?: React.ReactNode, suffix?: React.ReactNode, keepsLineBreaks?: boolean, hideError?: boolean,
  * }} props
  */
 export function TextField({
@@ -45,6 +46,7 @@ export function TextField({
   prefix,
   suffix,
   keepsLineBreaks = false,
+  hideError = false,
   style,
   ...inputProps
 }) {
@@ -53,6 +55,7 @@ export function TextField({
     fieldState,
   } = useController({ control, name, rules });
   const [isFocused, setIsFocused] = useState(false);
+  const error = hideError ? undefined : fieldState.error?.message;
 
   function handleBlur() {
     setIsFocused(false);
@@ -60,7 +63,7 @@ export function TextField({
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+    <Field label={label} hint={hint} error={error} style={style}>
       <InputFrame focused={isFocused} invalid={fieldState.invalid} readOnly={inputProps.readOnly}>
         {renderAffix(prefix)}
         <TextInput
