@@ -1,0 +1,31 @@
+import { parseNumber } from '../../../utils/parseNumber';
+
+export const DIMENSION_NAMES = ['lengthIn', 'widthIn', 'heightIn'];
+
+export const isPricedByVolume = (mode) => mode === 'sea_usa';
+
+function getSizeNames(mode, usesDimensions) {
+  if (!isPricedByVolume(mode)) return ['weightLb'];
+  return usesDimensions ? DIMENSION_NAMES : ['cubicFt'];
+}
+
+/**
+ * @param {import('../../../services/schema').RateMode} mode
+ * @param {object} values The calculator's form values.
+ * @returns {import('../../../services/rates').EstimateParams | null} Null while a size field of
+ *   `mode` is blank.
+ */
+export function buildEstimateParams(mode, values) {
+  const readNumber = (name) => parseNumber(values[name]).value;
+  const sizeEntries = getSizeNames(mode, values.usesDimensions).map((name) => [
+    name,
+    readNumber(name),
+  ]);
+  if (sizeEntries.some(([, size]) => size === null)) return null;
+  return {
+    mode,
+    ...Object.fromEntries(sizeEntries),
+    valueUsd: readNumber('valueUsd') ?? undefined,
+    accountType: values.accountType,
+  };
+}
