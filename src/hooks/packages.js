@@ -32,8 +32,18 @@ export function usePackages(filter, options) {
   });
 }
 
-/** One package. Its data starts as the copy in a cached list, if there is one. */
-export function usePackage(packageId) {
+/** A customer's packages that wait at a branch, kept for offline use. */
+export function usePickupPackages() {
+  const meta = { resources: PACKAGE_RESOURCES, isPersisted: true };
+  return usePackages({ status: 'ready_for_pickup' }, { meta });
+}
+
+/**
+ * One package. Its data starts as the copy in a cached list, if there is one.
+ * @param {string} packageId
+ * @param {object} [options] Query options, such as `enabled`.
+ */
+export function usePackage(packageId, options) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: getPackageKey(packageId),
@@ -43,6 +53,7 @@ export function usePackage(packageId) {
     // The list that supplied `initialData` may have been invalidated since it was fetched.
     staleTime: 0,
     meta: { resources: PACKAGE_RESOURCES, isPersisted: true },
+    ...options,
   });
 }
 
