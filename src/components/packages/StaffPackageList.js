@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { joinDetails } from '../../utils/format';
+import { formatOwner } from '../customers/formatOwner';
+import { CardListSkeleton } from '../feedback/CardListSkeleton';
 import { PagedList } from '../feedback/PagedList';
 import { PackageCard } from './PackageCard';
-
-function formatSubtitle({ customer, trackingNumber }) {
-  const owner = customer ? joinDetails(customer.fullName, customer.accountNumber) : 'Unmatched';
-  return `${owner}\n${trackingNumber}`;
-}
 
 /**
  * A PagedList of packages with their owners. A card opens its package or, with `selection`, is a
@@ -24,11 +20,13 @@ export function StaffPackageList({ selection, ...listProps }) {
   const renderPackage = ({ item }) => (
     <PackageCard
       parcel={item}
-      subtitle={formatSubtitle(item)}
+      subtitle={`${formatOwner(item)}\n${item.trackingNumber}`}
       selected={selection?.selectedIds.includes(item.id)}
       onPress={selection?.togglePackage ?? openPackage}
     />
   );
 
-  return <PagedList renderItem={renderPackage} {...listProps} />;
+  return (
+    <PagedList renderItem={renderPackage} skeleton={<CardListSkeleton detailed />} {...listProps} />
+  );
 }

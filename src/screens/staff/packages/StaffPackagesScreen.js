@@ -1,6 +1,5 @@
-import { Header } from '../../../components/layout/Header';
-import { Screen } from '../../../components/layout/Screen';
+import { PackageBrowser } from './PackageBrowser';
 
 export function StaffPackagesScreen() {
-  return <Screen header={<Header title="Packages" />} />;
+  return <PackageBrowser title="Packages" />;
 }

@@ -1,13 +1,83 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/base/Button';
+import { Pill } from '../../../components/base/Pill';
+import { QueryView } from '../../../components/feedback/QueryView';
 import { Header } from '../../../components/layout/Header';
+import { HeaderButton } from '../../../components/layout/HeaderButton';
+import { Row } from '../../../components/layout/Row';
 import { Screen } from '../../../components/layout/Screen';
+import { ScanSearchField } from '../../../components/scanner/ScanSearchField';
 import { useSession } from '../../../context/SessionContext';
+import { useToday } from '../../../hooks/today';
+import { useSearchText } from '../../../hooks/useSearchText';
+import { formatLongDate } from '../../../utils/format';
+import { FollowUps } from './FollowUps';
+import { SearchResults } from './SearchResults';
+import { WorkQueues } from './WorkQueues';
+import { WorkQueuesSkeleton } from './WorkQueuesSkeleton';
 
-export function TodayScreen() {
-  const { signOut } = useSession();
+const ROLE_LABELS = { staff: 'Staff', admin: 'Admin' };
+
+export function TodayScreen({ navigation }) {
+  const { user } = useSession();
+  const queryClient = useQueryClient();
+  const todayQuery = useToday();
+  const { searchText, inputProps } = useSearchText();
+
+  const header = (
+    <Header
+      title="Today"
+      eyebrow={formatLongDate(todayQuery.data?.date)}
+      actions={
+        <>
+          <Pill tone="onHeader" label={ROLE_LABELS[user.role]} />
+          <HeaderButton icon="menu" label="Menu" onPress={() => navigation.navigate('StaffMenu')} />
+        </>
+      }
+    >
+      <ScanSearchField placeholder="Customer or tracking number" {...inputProps} />
+    </Header>
+  );
+
+  if (searchText) {
+    return (
+      <Screen header={header} scroll={false}>
+        <SearchResults searchText={searchText} onClear={() => inputProps.onChangeText('')} />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen header={<Header title="Today" />}>
-      <Button title="Sign out" variant="danger" onPress={signOut} />
+    <Screen
+      header={header}
+      updatedAt={todayQuery.dataUpdatedAt}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <QueryView query={todayQuery} skeleton={<WorkQueuesSkeleton />}>
+        {(today) => <WorkQueues today={today} />}
+      </QueryView>
+      <Row wrap>
+        <Button
+          compact
+          variant="soft"
+          icon="layers-outline"
+          title="Batch update"
+          style={styles.action}
+          onPress={() => navigation.navigate('BatchUpdate')}
+        />
+        <Button
+          compact
+          variant="soft"
+          icon="storefront-outline"
+          title="Branch pickup"
+          style={styles.action}
+          onPress={() => navigation.navigate('BranchPickup')}
+        />
+      </Row>
+      {todayQuery.data && <FollowUps today={todayQuery.data} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '47%' } });

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { Banner } from '../../../components/base/Banner';
+import { SegmentedControl } from '../../../components/base/SegmentedControl';
+import { Section } from '../../../components/layout/Section';
+import { StaffPackageList } from '../../../components/packages/StaffPackageList';
+import { usePackages } from '../../../hooks/packages';
+import { CustomerProfile } from './CustomerProfile';
+
+const STATUS_GROUP_OPTIONS = [
+  { value: 'all', label: 'All' },
+  { value: 'in_transit', label: 'In transit' },
+  { value: 'ready', label: 'Ready' },
+  { value: 'delivered', label: 'Delivered' },
+];
+
+/**
+ * A customer's packages, in one list that scrolls with their profile.
+ * @param {{ customer: import('../../../services/schema').User }} props
+ */
+export function CustomerPackages({ customer }) {
+  const [statusGroup, setStatusGroup] = useState('all');
+  const packagesQuery = usePackages({ userId: customer.id, statusGroup });
+
+  return (
+    <StaffPackageList
+      query={packagesQuery}
+      header={
+        <>
+          <CustomerProfile customer={customer} />
+          <Section title="Packages">
+            <SegmentedControl
+              options={STATUS_GROUP_OPTIONS}
+              value={statusGroup}
+              onChange={setStatusGroup}
+            />
+          </Section>
+        </>
+      }
+      empty={
+        <Banner
+          tone="neutral"
+          icon="cube-outline"
+          title={statusGroup === 'all' ? 'No packages yet' : 'No packages in this group'}
+          message={`Everything received or pre-alerted for ${customer.accountNumber} is listed under All.`}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { Linking } from 'react-native';
+import { Banner } from '../../../components/base/Banner';
+import { Card } from '../../../components/base/Card';
+import { IconButton } from '../../../components/base/IconButton';
+import { ListCard } from '../../../components/base/ListCard';
+import { ListRow } from '../../../components/base/ListRow';
+import { Stat } from '../../../components/base/Stat';
+import { Row } from '../../../components/layout/Row';
+import { useBranches } from '../../../hooks/branches';
+import { copyText } from '../../../utils/copyText';
+import { formatDate, formatDateWithYear, formatPhone } from '../../../utils/format';
+import { showErrorToast } from '../../../utils/toast';
+
+function openLink(url, failureMessage) {
+  Linking.openURL(url).catch(() => showErrorToast(failureMessage));
+}
+
+// An address can contain `?` and `&`, which would otherwise start the headers of the mail.
+const buildMailUrl = (email) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+
+/** @param {{ customer: import('../../../services/schema').User }} props */
+export function CustomerProfile({ customer }) {
+  const { phone, email, trn, deletionDueDate } = customer;
+  const { data: branches } = useBranches();
+  const branch = branches?.find(({ id }) => id === customer.defaultBranchId);
+
+  return (
+    <>
+      {deletionDueDate && (
+        <Banner
+          tone="warning"
+          title="Asked to delete their data"
+          message={`Due by ${formatDate(deletionDueDate)}`}
+        />
+      )}
+      <ListCard>
+        <ListRow
+          icon="call-outline"
+          title={formatPhone(phone)}
+          subtitle="Call"
+          onPress={() => openLink(`tel:${phone}`, 'This device can’t make calls.')}
+        />
+        <ListRow
+          icon="mail-outline"
+          tone="info"
+          title={email}
+          subtitle="Send an e-mail"
+          onPress={() => openLink(buildMailUrl(email), 'This device has no e-mail app.')}
+        />
+        <ListRow
+          icon="id-card-outline"
+          tone={trn ? 'violet' : 'warning'}
+          title={trn ? trn.replace(/(\d{3})(?=\d)/g, '$1-') : 'No TRN on file'}
+          subtitle={trn ? 'TRN' : 'Needed to clear dutiable goods'}
+          action={
+            trn !== '' && (
+              <IconButton
+                icon="copy-outline"
+                label="Copy TRN"
+                onPress={() => copyText(trn, 'TRN')}
+              />
+            )
+          }
+        />
+      </ListCard>
+      <Card>
+        <Row wrap>
+          <Stat label="Parish" value={customer.parish} />
+          {branch && <Stat label="Branch" value={branch.name} />}
+          <Stat label="Joined" value={formatDateWithYear(customer.createdAt)} />
+        </Row>
+      </Card>
+    </>
+  );
+}
