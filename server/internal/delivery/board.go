@@ -33,11 +33,14 @@ type BoardFilter struct {
 // Board is a page of one tab, with the size of every tab.
 type Board struct {
 	database.Page[View]
-	Counts struct {
-		Overdue  int `json:"overdue"`
-		Today    int `json:"today"`
-		Upcoming int `json:"upcoming"`
-	} `json:"counts"`
+	Counts BoardCounts `json:"counts"`
+}
+
+// BoardCounts is the number of requests under each tab.
+type BoardCounts struct {
+	Overdue  int `json:"overdue"`
+	Today    int `json:"today"`
+	Upcoming int `json:"upcoming"`
 }
 
 // GetBoard returns requests ordered by date, window and parish.

@@ -25,13 +25,14 @@ type BookingInput struct {
 	FeeJMD     *int64        `json:"feeJmd" validate:"required"`
 }
 
-var errAlreadyBooked = apperror.NewConflict("already_booked", "One of these packages is already booked for delivery.")
-
 // Book creates a delivery request for a customer's ready packages.
 func (s *Service) Book(ctx context.Context, customer account.User, input BookingInput) (View, error) {
 	return database.RunInTransaction(ctx, s.DB, func(tx *gorm.DB) (View, error) {
 		packages, err := lockReadyPackages(tx, customer.ID, lo.Uniq(input.PackageIDs))
 		if err != nil {
+			return View{}, err
+		}
+		if err := checkNotBooked(tx, packages); err != nil {
 			return View{}, err
 		}
 		address, err := findQuotedAddress(tx.Clauses(database.ForShare), customer.ID, input.AddressID)
@@ -71,6 +72,15 @@ func lockReadyPackages(tx *gorm.DB, userID uuid.UUID, packageIDs []uuid.UUID) ([
 	return packages, nil
 }
 
+func checkNotBooked(tx *gorm.DB, packages []parcel.Package) error {
+	booked, err := database.FindRows[parcel.Package](tx.Limit(1).
+		Where("id IN (SELECT package_id FROM delivery_items WHERE active AND package_id IN ?)", parcel.ListIDs(packages)))
+	if err != nil || len(booked) == 0 {
+		return err
+	}
+	return apperror.NewConflict("already_booked", booked[0].GetLabel()+" is already booked for delivery.")
+}
+
 func checkSlotDate(tx *gorm.DB, slotDate calendar.Date) error {
 	bookableDates, err := findBookableDates(tx)
 	if err == nil && !slices.Contains(bookableDates, slotDate) {
@@ -95,13 +105,10 @@ func insertRequest(tx *gorm.DB, request Request, packages []parcel.Package) erro
 	if err := saveRequest(tx, &request); err != nil {
 		return err
 	}
-	err := tx.Create(lo.Map(packages, func(pkg parcel.Package, _ int) deliveryItem {
+	items := lo.Map(packages, func(pkg parcel.Package, _ int) deliveryItem {
 		return deliveryItem{DeliveryRequestID: request.ID, PackageID: pkg.ID, Active: true}
-	})).Error
-	if database.ViolatesConstraint(err, "delivery_items_active_package_key") {
-		return errAlreadyBooked
-	}
-	if err != nil {
+	})
+	if err := tx.Create(items).Error; err != nil {
 		return err
 	}
 	return parcel.PublishChanges(tx, packages...)
