@@ -1,0 +1,30 @@
+import * as Haptics from 'expo-haptics';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../styles/theme';
+import { Text } from '../base/Text';
+import { SuccessMark } from '../feedback/SuccessMark';
+import { Stack } from '../layout/Stack';
+
+/** The top of a confirmation: a SuccessMark with a haptic, a title and a message. */
+export function SuccessSummary({ title, message }) {
+  useEffect(() => {
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  }, []);
+
+  return (
+    <Stack gap="xs" align="center" style={styles.summary}>
+      <SuccessMark />
+      <Text role="heading" aria-level={2} variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="textMuted" align="center">
+        {message}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,30 @@
+import { Avatar } from '../../../components/base/Avatar';
+import { Banner } from '../../../components/base/Banner';
+import { Card } from '../../../components/base/Card';
+import { Text } from '../../../components/base/Text';
+import { Row } from '../../../components/layout/Row';
+import { Stack } from '../../../components/layout/Stack';
+import { formatPhone, joinDetails } from '../../../utils/format';
+
+/** The account holder's name, large enough to compare with an ID. */
+export function IdentityCard({ customer }) {
+  return (
+    <Card>
+      <Row>
+        <Avatar name={customer.fullName} size={56} />
+        <Stack grow gap="none">
+          <Text role="heading" aria-level={2} variant="title">
+            {customer.fullName}
+          </Text>
+          <Text color="textMuted">
+            {joinDetails(
+              customer.accountNumber,
+              customer.companyName || formatPhone(customer.phone),
+            )}
+          </Text>
+        </Stack>
+      </Row>
+      <Banner icon="id-card-outline" message="Check this name against a photo ID." />
+    </Card>
+  );
+}
