@@ -19,7 +19,7 @@ export function ClosureRow({ closure }) {
     const isConfirmed = await confirm({
       title: `Reopen ${dateText}?`,
       message: 'Customers will be able to book deliveries for this day.',
-      confirmLabel: 'Reopen',
+      confirmLabel: 'Reopen date',
       cancelLabel: 'Keep closed',
       icon: 'calendar-outline',
     });
