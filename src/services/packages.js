@@ -3,12 +3,29 @@ import { apiClient } from './apiClient';
 /** @import { operations, Package, PackageAnnotationInput, PackageList, PackageSummary } from './schema' */
 /** @typedef {NonNullable<operations['listPackages']['parameters']['query']>} PackageFilter */
 
+const PAGE_SIZE = 30;
+const MAX_PINNED_COUNT = 100;
+
 /**
  * @param {PackageFilter} params
  * @returns {Promise<PackageList>}
  */
 export function listPackages(params) {
   return apiClient.get('/packages', { params });
+}
+
+/**
+ * Lists the unpinned packages. The first page starts with every pinned one, in the customer's order.
+ * @param {PackageFilter} filter
+ * @param {string | null} cursor
+ * @returns {Promise<PackageList>}
+ */
+export async function listPackagesPinnedFirst(filter, cursor) {
+  const [pinnedPage, page] = await Promise.all([
+    cursor ? { items: [] } : listPackages({ ...filter, pinned: true, limit: MAX_PINNED_COUNT }),
+    listPackages({ ...filter, pinned: false, limit: PAGE_SIZE, cursor }),
+  ]);
+  return { ...page, items: [...pinnedPage.items, ...page.items] };
 }
 
 /**

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { getParcelStatusDisplay } from '../../constants/packageStatus';
 import { MODES, ORIGINS } from '../../constants/services';
+import { isSentToAddress } from '../../utils/parcelDestination';
 import { Text } from '../base/Text';
 import { Row } from '../layout/Row';
 import { RouteArc } from './RouteArc';
@@ -40,7 +41,6 @@ export function RoutePicture({ parcel }) {
   const { status, mainStatus, origin, mode, branch, delivery } = parcel;
   const { label, icon } = getParcelStatusDisplay(parcel);
   const outlineIcon = status === 'in_transit' ? MODES[mode].icon : icon;
-  const isSentToAddress = delivery?.active || delivery?.status === 'delivered';
 
   return (
     <View>
@@ -59,7 +59,7 @@ export function RoutePicture({ parcel }) {
         </Text>
         <Endpoint
           name="Jamaica"
-          detail={isSentToAddress ? delivery.addressLabel : branch?.name}
+          detail={isSentToAddress(parcel) ? delivery.addressLabel : branch?.name}
           align="right"
         />
       </Row>

@@ -1,6 +1,34 @@
-import { Header } from '../../../components/layout/Header';
+import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
+import { QueryView } from '../../../components/feedback/QueryView';
 import { Screen } from '../../../components/layout/Screen';
+import { useSession } from '../../../context/SessionContext';
+import { useHome } from '../../../hooks/home';
+import { HomeHeader } from './HomeHeader';
+import { HomeShortcuts } from './HomeShortcuts';
+import { HowItWorks } from './HowItWorks';
+import { LatestUpdates } from './LatestUpdates';
+import { MissingInvoiceBanner } from './MissingInvoiceBanner';
+import { NewAccountCard } from './NewAccountCard';
 
 export function HomeScreen() {
-  return <Screen header={<Header title="Home" />} />;
+  const { user, isNewAccount } = useSession();
+  const query = useHome();
+  const home = query.data;
+  const packageCount = home?.counts.all;
+
+  return (
+    <Screen
+      header={<HomeHeader user={user} home={home} />}
+      onRefresh={query.refetch}
+      updatedAt={query.dataUpdatedAt}
+    >
+      {isNewAccount && !packageCount && <NewAccountCard accountNumber={user.accountNumber} />}
+      {home?.invoiceNeededCount > 0 && <MissingInvoiceBanner home={home} />}
+      {packageCount === 0 && <HowItWorks />}
+      <HomeShortcuts bookableCount={home?.bookableCount} />
+      <QueryView query={query} skeleton={<CardListSkeleton count={3} />}>
+        {({ latestEvents }) => latestEvents.length > 0 && <LatestUpdates events={latestEvents} />}
+      </QueryView>
+    </Screen>
+  );
 }
