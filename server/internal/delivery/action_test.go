@@ -10,13 +10,8 @@ import (
 
 	"swallowtail/server/internal/apptest"
 	"swallowtail/server/internal/delivery"
-	"swallowtail/server/internal/notification"
 	"swallowtail/server/internal/parcel"
 )
-
-func getLatestNotification(customer *apptest.Client) notification.Notification {
-	return apptest.DecodeItems[notification.Notification](customer.Get("/notifications"))[0]
-}
 
 func TestConfirmSchedulesTheRequestAndNotifiesTheCustomer(t *testing.T) {
 	t.Parallel()
@@ -27,7 +22,7 @@ func TestConfirmSchedulesTheRequestAndNotifiesTheCustomer(t *testing.T) {
 	server.AdvanceDelivery(request.ID, delivery.ActionConfirm)
 
 	assert.Equal(t, delivery.StatusScheduled, customer.GetDelivery(request.ID).Status)
-	assert.Equal(t, "Thu 7 Jan, afternoon · Home", getLatestNotification(customer).Body)
+	assert.Equal(t, "Thu 7 Jan, afternoon · Home", customer.ListNotifications()[0].Body)
 }
 
 func TestDispatchMovesEveryPackage(t *testing.T) {

@@ -44,7 +44,7 @@ func TestStaffCancelOnTheSlotDateAndTheCustomerIsToldWhy(t *testing.T) {
 
 	server.Staff.SendDeliveryAction(request.ID, delivery.ActionCancel, apptest.Fields{"reason": "Road flooded"}).RequireSuccess()
 
-	latest := getLatestNotification(customer)
+	latest := customer.ListNotifications()[0]
 	assert.Equal(t, "Delivery cancelled", latest.Title)
 	assert.Contains(t, latest.Body, "Road flooded")
 }
