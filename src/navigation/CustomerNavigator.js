@@ -1,3 +1,5 @@
+import { useHome } from '../hooks/home';
+import { usePushRegistration } from '../hooks/push';
 import { MyAddressesScreen } from '../screens/customer/addresses/MyAddressesScreen';
 import { HomeScreen } from '../screens/customer/home/HomeScreen';
 import { PackagesScreen } from '../screens/customer/packages/PackagesScreen';
@@ -13,6 +15,8 @@ import { profileRoutes } from './routes/profileRoutes';
 import { sharedRoutes } from './routes/sharedRoutes';
 import { RouteStack } from './RouteStack';
 import { RouteTabs } from './RouteTabs';
+import { useLocalNotifications } from './useLocalNotifications';
+import { usePushHandlers } from './usePushHandlers';
 
 const customerRoutes = [
   { name: 'Tabs', component: CustomerTabs },
@@ -30,12 +34,18 @@ export function CustomerNavigator() {
   return <RouteStack routes={customerRoutes} />;
 }
 
+// The tabs stay mounted at the bottom of the stack, so their hooks last as long as the session.
 function CustomerTabs() {
+  const unreadCount = useHome().data?.unreadMessageCount;
+  usePushRegistration();
+  usePushHandlers();
+  useLocalNotifications();
+
   const tabs = [
     { name: 'Home', component: HomeScreen, icon: 'home' },
     { name: 'Packages', component: PackagesScreen, icon: 'cube' },
     { name: 'Addresses', component: MyAddressesScreen, icon: 'location' },
-    { name: 'Support', component: SupportScreen, icon: 'chatbubbles' },
+    { name: 'Support', component: SupportScreen, icon: 'chatbubbles', badge: unreadCount },
     { name: 'Profile', component: ProfileScreen, icon: 'person' },
   ];
   return <RouteTabs tabs={tabs} />;

@@ -1,3 +1,4 @@
+import { useToday } from '../hooks/today';
 import { DeliveryBoardScreen } from '../screens/staff/deliveries/DeliveryBoardScreen';
 import { StaffPackagesScreen } from '../screens/staff/packages/StaffPackagesScreen';
 import { ReceiveScreen } from '../screens/staff/receive/ReceiveScreen';
@@ -32,12 +33,13 @@ export function StaffNavigator({ isAdmin }) {
 }
 
 function StaffTabs() {
+  const unreadCount = useToday().data?.unreadMessageCount;
   const tabs = [
     { name: 'Today', component: TodayScreen, icon: 'grid' },
     { name: 'Receive', component: ReceiveScreen, icon: 'scan' },
     { name: 'Packages', component: StaffPackagesScreen, icon: 'cube' },
     { name: 'Deliveries', component: DeliveryBoardScreen, icon: 'car' },
-    { name: 'Inbox', component: InboxScreen, icon: 'chatbubbles' },
+    { name: 'Inbox', component: InboxScreen, icon: 'chatbubbles', badge: unreadCount },
   ];
   return <RouteTabs tabs={tabs} />;
 }
