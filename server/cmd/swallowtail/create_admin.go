@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"os"
 
+	"github.com/samber/lo"
 	"golang.org/x/crypto/bcrypt"
 
 	"swallowtail/server/internal/account"
@@ -49,7 +50,9 @@ func readAdminInput(arguments []string) (account.StaffInput, error) {
 	input.Password = scanner.Text()
 	err := userinput.Validate(&input)
 	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
-		return input, fmt.Errorf("invalid admin: %v", refusal.Fields)
+		return input, errors.Join(lo.MapToSlice(refusal.Fields, func(field, message string) error {
+			return fmt.Errorf("%s: %s", field, message)
+		})...)
 	}
 	return input, err
 }

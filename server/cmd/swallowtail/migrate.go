@@ -5,9 +5,9 @@ import (
 	"errors"
 	"time"
 
-	"github.com/caarlos0/env/v11"
 	"gorm.io/gorm"
 
+	"swallowtail/server/internal/app"
 	"swallowtail/server/internal/database"
 )
 
@@ -20,7 +20,7 @@ func runMigrations(ctx context.Context) error {
 }
 
 func openMigratedDatabase(ctx context.Context) (*gorm.DB, error) {
-	config, err := env.ParseAs[database.Config]()
+	config, err := app.LoadDatabaseConfig()
 	if err != nil {
 		return nil, err
 	}

@@ -57,7 +57,7 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 		return nil, err
 	}
 	services := buildServices(db, files, config, dependencies)
-	router, err := httpapi.NewRouter(services, config.TrustedProxies, dependencies.Logger)
+	router, err := httpapi.NewRouter(services, config.TrustedProxies, config.RateLimits, dependencies.Logger)
 	if err == nil {
 		err = database.Migrate(ctx, db)
 	}

@@ -42,6 +42,7 @@ func (a *App) Serve(ctx context.Context) error {
 	})
 	group.Go(func() error {
 		a.RunBackgroundWork(ctx)
+		a.logger.Info("shutting down")
 		shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
 		return server.Shutdown(shutdownContext)

@@ -28,6 +28,9 @@ type Config struct {
 
 // Open connects to PostgreSQL. now is the application's clock: services read it as db.NowFunc().
 func Open(ctx context.Context, config Config, now func() time.Time) (*gorm.DB, error) {
+	if config.MaxConnectionCount < 1 {
+		return nil, fmt.Errorf("DATABASE_MAX_CONNECTIONS is %d, expected at least 1", config.MaxConnectionCount)
+	}
 	connectionConfig, err := parseURL(config.URL)
 	if err != nil {
 		return nil, err

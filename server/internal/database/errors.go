@@ -16,6 +16,7 @@ import (
 var connectionErrors = []error{
 	driver.ErrBadConn, sql.ErrConnDone, pgconn.ErrConnClosed, io.ErrUnexpectedEOF,
 	context.DeadlineExceeded, context.Canceled,
+	sql.ErrTxDone, // database/sql rolls a transaction back when its context ends.
 }
 
 // IsTemporary reports whether err is a lost connection, a timeout or a deadlock, after which the

@@ -6,7 +6,6 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"swallowtail/server/internal/account"
-	"swallowtail/server/internal/apperror"
 )
 
 func (h *handlers) register(c *gin.Context) {
@@ -17,15 +16,12 @@ func (h *handlers) register(c *gin.Context) {
 }
 
 func (h *handlers) logIn(c *gin.Context) {
-	input, ok := bindJSON[account.LoginInput](c)
-	if !ok || !h.limits.failedLoginsByEmail.allowRequest(c, account.NormalizeEmail(input.Email)) {
-		return
+	if input, ok := bindJSON[account.LoginInput](c); ok {
+		h.limits.failedLoginsByEmail.limitWrongPasswords(c, account.NormalizeEmail(input.Email), func() {
+			login, err := h.Accounts.LogIn(c.Request.Context(), input)
+			respond(c, http.StatusOK, login, err)
+		})
 	}
-	login, err := h.Accounts.LogIn(c.Request.Context(), input)
-	if !apperror.IsRefusal(err) {
-		h.limits.failedLoginsByEmail.refundRequest(c, account.NormalizeEmail(input.Email))
-	}
-	respond(c, http.StatusOK, login, err)
 }
 
 func (h *handlers) logOut(c *gin.Context) {
@@ -41,6 +37,10 @@ func (h *handlers) requestPasswordReset(c *gin.Context) {
 
 func (h *handlers) resetPassword(c *gin.Context) {
 	if input, ok := bindJSON[account.PasswordResetInput](c); ok {
-		respondEmpty(c, h.Accounts.ResetPassword(c.Request.Context(), input))
+		err := h.Accounts.ResetPassword(c.Request.Context(), input)
+		if err == nil {
+			h.limits.failedLoginsByEmail.resetCount(c, account.NormalizeEmail(input.Email))
+		}
+		respondEmpty(c, err)
 	}
 }

@@ -15,6 +15,8 @@ import (
 	"swallowtail/server/internal/userinput"
 )
 
+const maxJSONBodyBytes = 1 << 20
+
 var (
 	errNotFound     = apperror.NewNotFound("We couldn't find that.")
 	errMalformed    = apperror.New(http.StatusBadRequest, "malformed_request", "We couldn't read this request. Check what you entered.")
@@ -24,6 +26,7 @@ var (
 // Each bind function returns validated input, or answers the request with a refusal and returns false.
 
 func bindJSON[Input any](c *gin.Context) (Input, bool) {
+	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyBytes)
 	return bindInput[Input](c, binding.JSON)
 }
 

@@ -3,6 +3,8 @@ package httpapi
 import (
 	"context"
 	"errors"
+	"fmt"
+	"io/fs"
 	"maps"
 	"mime/multipart"
 	"net/http"
@@ -17,7 +19,12 @@ import (
 	"swallowtail/server/internal/userinput"
 )
 
-const maxUploadNameLength = 200
+const (
+	maxUploadNameLength = 200
+	// A file somewhat over its limit is read to the end, so that the client, which is still
+	// sending, receives the refusal and not a connection reset.
+	maxUploadBodyBytes = 16 << 20
+)
 
 var (
 	errFileRequired      = apperror.NewInvalidField("file", "Choose a file.")
@@ -60,15 +67,17 @@ func parseMultipartForm(c *gin.Context) (*multipart.Form, error) {
 	if c.Request.ContentLength > maxUploadBodyBytes {
 		return nil, filestore.ErrTooLarge
 	}
+	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxUploadBodyBytes)
 	form, err := c.MultipartForm()
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return nil, filestore.ErrTooLarge
 	}
+	if _, isDiskError := errors.AsType[*fs.PathError](err); isDiskError {
+		return nil, fmt.Errorf("buffer upload: %w", err)
+	}
 	if err != nil {
 		return nil, errUploadInterrupted
 	}
-	// net/http removes the temporary files only of the original request, and c.Request is a copy.
-	context.AfterFunc(c.Request.Context(), func() { _ = form.RemoveAll() })
 	// Gin would bind an empty number field as 0.
 	maps.DeleteFunc(form.Value, func(_ string, values []string) bool { return strings.TrimSpace(values[0]) == "" })
 	return form, nil

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
-	"net/http"
 	"runtime/debug"
 	"time"
 
@@ -12,11 +11,7 @@ import (
 )
 
 const (
-	maxJSONBodyBytes = 1 << 20
-	requestTimeout   = 30 * time.Second
-	// A file somewhat over its limit is read to the end, so that the client, which is still
-	// sending, receives the refusal and not a connection reset.
-	maxUploadBodyBytes = 16 << 20
+	requestTimeout = 30 * time.Second
 	// UploadTimeout is long enough for 10 MB on a slow mobile connection.
 	UploadTimeout = 10 * time.Minute
 )
@@ -46,15 +41,24 @@ func setSecurityHeaders(c *gin.Context) {
 	c.Header("Cache-Control", "no-store")
 }
 
-func limitRequestSizeAndDuration(c *gin.Context) {
-	maxBodyBytes, timeout := int64(maxJSONBodyBytes), requestTimeout
+func limitRequestDuration(c *gin.Context) {
+	timeout := requestTimeout
 	if isMultipart(c) {
-		maxBodyBytes, timeout = maxUploadBodyBytes, UploadTimeout
+		timeout = UploadTimeout
 	}
 	ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
 	defer cancel()
 	c.Request = c.Request.WithContext(ctx)
-	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBodyBytes)
+	c.Next()
+}
+
+// removeTemporaryFiles does for c.Request, which is a copy, what net/http does for the original.
+func removeTemporaryFiles(c *gin.Context) {
+	defer func() {
+		if form := c.Request.MultipartForm; form != nil {
+			_ = form.RemoveAll()
+		}
+	}()
 	c.Next()
 }
 

@@ -2,7 +2,10 @@ package httpapi
 
 import (
 	"errors"
+	"mime"
 	"net/http"
+	"os"
+	"path/filepath"
 
 	"github.com/gin-gonic/gin"
 
@@ -39,11 +42,26 @@ func respondList[Item any](c *gin.Context, items []Item, err error) {
 
 // respondFile serves a stored file. Its extension, which came from its bytes, gives the Content-Type.
 func (h *handlers) respondFile(c *gin.Context, fileName string, err error) {
+	if err == nil {
+		err = sendFile(c, h.Files.GetPath(fileName))
+	}
 	if err != nil {
 		abortWithError(c, err)
-		return
 	}
-	c.File(h.Files.GetPath(fileName))
+}
+
+// sendFile replaces gin.Context.File, which answers a lost file with an unlogged plain-text 404.
+func sendFile(c *gin.Context, path string) error {
+	file, err := os.Open(path)
+	if err != nil {
+		return err
+	}
+	defer func() { _ = file.Close() }()
+	info, err := file.Stat()
+	if err == nil {
+		c.DataFromReader(http.StatusOK, info.Size(), mime.TypeByExtension(filepath.Ext(path)), file, nil)
+	}
+	return err
 }
 
 // abortWithError sends a refusal as it is. Any other error is attached for the request log, and

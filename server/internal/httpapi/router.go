@@ -59,9 +59,11 @@ func init() {
 }
 
 // NewRouter returns the API. It believes X-Forwarded-For only from trustedProxies.
-func NewRouter(services Services, trustedProxies []string, logger *slog.Logger) (*gin.Engine, error) {
+func NewRouter(services Services, trustedProxies []string, limits RateLimitConfig, logger *slog.Logger) (*gin.Engine, error) {
 	router := gin.New()
 	router.MaxMultipartMemory = maxMultipartMemoryBytes
+	router.RedirectTrailingSlash = false
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
 	if err := router.SetTrustedProxies(trustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
@@ -70,11 +72,12 @@ func NewRouter(services Services, trustedProxies []string, logger *slog.Logger) 
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPathsRegexs([]string{uncompressedPathPattern})),
 		gin.CustomRecoveryWithWriter(nil, abortAfterPanic),
 		setSecurityHeaders,
-		limitRequestSizeAndDuration,
+		limitRequestDuration,
+		removeTemporaryFiles,
 	)
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, errNotFound) })
 
-	h := &handlers{Services: services, limits: newRateLimits()}
+	h := &handlers{Services: services, limits: newRateLimits(limits)}
 	h.addPublicRoutes(router.Group("", h.limits.publicByAddress.limitByAddress))
 	signedIn := router.Group("", h.authenticate)
 	h.addSharedRoutes(signedIn.Group("", validatePathIDs))

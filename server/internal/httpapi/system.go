@@ -28,6 +28,8 @@ func (h *handlers) openSocket(c *gin.Context) {
 }
 
 func (h *handlers) authenticateSocket(ctx context.Context, token string) (realtime.Identity, error) {
+	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
+	defer cancel()
 	principal, err := h.Accounts.Authenticate(ctx, token)
 	return realtime.Identity{UserID: principal.ID, IsStaff: principal.IsStaff()}, err
 }

@@ -13,15 +13,26 @@ func (h *handlers) getProfile(c *gin.Context) {
 }
 
 func (h *handlers) updateProfile(c *gin.Context) {
-	if input, ok := bindJSON[account.ProfileInput](c); ok {
+	input, ok := bindJSON[account.ProfileInput](c)
+	if !ok {
+		return
+	}
+	saveProfile := func() {
 		user, err := h.Accounts.UpdateProfile(c.Request.Context(), getUser(c), input)
 		respond(c, http.StatusOK, user, err)
+	}
+	if input.CurrentPassword == "" {
+		saveProfile()
+	} else {
+		h.limits.wrongPasswordsByUser.limitWrongPasswords(c, getUser(c).ID.String(), saveProfile)
 	}
 }
 
 func (h *handlers) changePassword(c *gin.Context) {
 	if input, ok := bindJSON[account.PasswordChangeInput](c); ok {
-		respondEmpty(c, h.Accounts.ChangePassword(c.Request.Context(), getPrincipal(c), input))
+		h.limits.wrongPasswordsByUser.limitWrongPasswords(c, getUser(c).ID.String(), func() {
+			respondEmpty(c, h.Accounts.ChangePassword(c.Request.Context(), getPrincipal(c), input))
+		})
 	}
 }
 

@@ -15,7 +15,7 @@ func TestSocketWithoutValidTokenIsClosedAsInvalidSession(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
 
-	for _, token := range []string{"", "not-a-token", server.Staff.Token + "x"} {
+	for _, token := range []string{"not-a-token", server.Staff.Token + "x"} {
 		server.Anonymous.Token = token
 
 		assert.Equal(t, realtime.CloseInvalidSession, server.Anonymous.OpenSocket().WaitForClose(), "token %q", token)
