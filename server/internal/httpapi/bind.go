@@ -3,7 +3,9 @@ package httpapi
 import (
 	"encoding/json"
 	"errors"
+	"maps"
 	"net/http"
+	"net/url"
 	"strings"
 
 	"github.com/gin-gonic/gin"
@@ -31,7 +33,19 @@ func bindJSON[Input any](c *gin.Context) (Input, bool) {
 }
 
 func bindQuery[Input any](c *gin.Context) (Input, bool) {
+	query, err := url.ParseQuery(c.Request.URL.RawQuery)
+	if err != nil {
+		abortWithError(c, errMalformed)
+		return lo.Empty[Input](), false
+	}
+	deleteBlankValues(query)
+	c.Request.URL.RawQuery = query.Encode()
 	return bindInput[Input](c, binding.Query)
+}
+
+// deleteBlankValues makes a blank field absent. Gin would bind it as 0 or false.
+func deleteBlankValues(valuesByName url.Values) {
+	maps.DeleteFunc(valuesByName, func(_ string, values []string) bool { return strings.TrimSpace(values[0]) == "" })
 }
 
 func bindInput[Input any](c *gin.Context, source binding.Binding) (Input, bool) {

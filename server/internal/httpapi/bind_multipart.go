@@ -5,10 +5,8 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
-	"maps"
 	"mime/multipart"
 	"net/http"
-	"strings"
 
 	"github.com/gin-gonic/gin"
 	"github.com/gin-gonic/gin/binding"
@@ -78,8 +76,7 @@ func parseMultipartForm(c *gin.Context) (*multipart.Form, error) {
 	if err != nil {
 		return nil, errUploadInterrupted
 	}
-	// Gin would bind an empty number field as 0.
-	maps.DeleteFunc(form.Value, func(_ string, values []string) bool { return strings.TrimSpace(values[0]) == "" })
+	deleteBlankValues(form.Value)
 	return form, nil
 }
 

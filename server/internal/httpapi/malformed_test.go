@@ -142,3 +142,20 @@ func TestSearchTreatsWildcardsAsText(t *testing.T) {
 		}
 	}
 }
+
+func TestBlankQueryValueIsAbsent(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	customer := server.RegisterCustomer()
+	customer.Put(apptest.BuildPackagePath(customer.CreatePreAlert().ID, "/pin"), nil).RequireSuccess()
+
+	assert.Len(t, apptest.DecodeItems[fields](customer.Get("/packages?pinned=&manifestId=&limit=%20")), 1)
+}
+
+func TestUndecodableQueryIsRefusedInsteadOfIgnored(t *testing.T) {
+	t.Parallel()
+
+	response := apptest.StartServer(t).Staff.Get("/packages?q=100%")
+
+	assert.Equal(t, "malformed_request", response.RequireRefusal(http.StatusBadRequest).Code)
+}
