@@ -47,6 +47,8 @@ export function updateCachedDetails(queryClient, parcels) {
  * @type {(previousData: InfiniteData<PackageList> | undefined, data: InfiniteData<PackageList>) => InfiniteData<PackageList>}
  */
 export function shareUnchangedPackages(previousData, data) {
+  // React Query calls this on every render that has placeholder data; a new result would loop.
+  if (replaceEqualDeep(previousData, data) === previousData) return previousData;
   const previousById = new Map(flattenPages(previousData).map((parcel) => [parcel.id, parcel]));
   const pages = data.pages.map((page) => ({
     ...page,

@@ -4,7 +4,7 @@ import { createStyles } from '../../styles/createStyles';
 import { spacing, useTheme } from '../../styles/theme';
 import { Icon } from '../base/Icon';
 
-const HEIGHT = 64;
+const HEIGHT = 60;
 const MARKER_SIZE = 34;
 const INSET = MARKER_SIZE / 2;
 const BASELINE = HEIGHT - INSET;

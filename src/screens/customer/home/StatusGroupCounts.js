@@ -29,7 +29,7 @@ function CountTile({ group, count }) {
       >
         {isLoaded ? formatNumber(count) : '–'}
       </Text>
-      <Text variant="secondary" color="onHeaderMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="secondary" color="onHeader" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {group.label}
       </Text>
     </Touchable>
@@ -54,6 +54,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     paddingRight: spacing.xs,
     paddingVertical: 10,
     borderRadius: radii.card,
-    backgroundColor: colors.brandRaised,
+    backgroundColor: colors.headerControl,
   },
 }));

@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { NumberField } from '../../../components/form/NumberField';
 import { TextField } from '../../../components/form/TextField';
+import { Row } from '../../../components/layout/Row';
 import { getNextKeyProps } from '../../../hooks/useFormSubmit';
 import { buildTextRules } from './textRules';
 
@@ -9,32 +11,37 @@ export function PurchaseFields({ form, isValueLocked }) {
     <>
       <TextField
         control={control}
-        name="store"
-        rules={buildTextRules('Enter the store you bought from.', 100)}
-        label="Store"
-        placeholder="Amazon, Shein, Taobao…"
-        autoCapitalize="words"
-        {...getNextKeyProps(form, 'description')}
-      />
-      <TextField
-        control={control}
         name="description"
         rules={buildTextRules('Say what’s in the package.', 500)}
         label="Description"
         placeholder="What’s in the package?"
-        {...getNextKeyProps(form, 'declaredValueUsd')}
+        {...getNextKeyProps(form, 'store')}
       />
-      <NumberField
-        control={control}
-        name="declaredValueUsd"
-        rules={{ required: 'Enter what you paid.' }}
-        label="Value"
-        prefix="US$"
-        placeholder="0.00"
-        readOnly={isValueLocked}
-        hint={isValueLocked ? 'Set by your approved invoice.' : 'The total on your invoice.'}
-        returnKeyType="done"
-      />
+      <Row gap="sm" align="flex-start">
+        <TextField
+          control={control}
+          name="store"
+          rules={buildTextRules('Enter the store.', 100)}
+          label="Store"
+          placeholder="e.g. Amazon"
+          autoCapitalize="words"
+          style={styles.column}
+          {...getNextKeyProps(form, 'declaredValueUsd')}
+        />
+        <NumberField
+          control={control}
+          name="declaredValueUsd"
+          rules={{ required: 'Enter what you paid.' }}
+          label="Value"
+          prefix="US$"
+          readOnly={isValueLocked}
+          hint={isValueLocked ? 'Set by your approved invoice.' : undefined}
+          returnKeyType="done"
+          style={styles.column}
+        />
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ column: { flex: 1 } });

@@ -29,7 +29,7 @@ export function TrackingNumberField({ form }) {
             onPress={() => setIsScanning(true)}
           />
         }
-        {...getNextKeyProps(form, 'store')}
+        {...getNextKeyProps(form, 'description')}
       />
       <ScannerSheet
         visible={isScanning}

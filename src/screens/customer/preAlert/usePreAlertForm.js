@@ -11,8 +11,8 @@ import { showErrorToast, showInfoToast, showSuccessToast } from '../../../utils/
 function buildDefaultValues(parcel) {
   return {
     trackingNumber: parcel.trackingNumber ?? '',
-    store: parcel.store ?? '',
     description: parcel.description ?? '',
+    store: parcel.store ?? '',
     declaredValueUsd: parcel.declaredValueUsd?.toFixed(2) ?? '',
     origin: parcel.origin ?? 'USA',
     mode: parcel.mode ?? 'air',

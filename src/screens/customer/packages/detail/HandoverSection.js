@@ -20,8 +20,8 @@ export function HandoverSection({ parcel }) {
       <ListCard>
         {isPickup && branch && (
           <ListRow
-            title={branch.name}
-            subtitle={joinDetails(branch.parish, branch.hours)}
+            title={`${branch.name}, ${branch.parish}`}
+            subtitle={branch.hours}
             icon="storefront-outline"
           />
         )}
