@@ -1,17 +1,10 @@
-import {
-  formatCount,
-  formatDateTime,
-  formatParcelTitle,
-  formatWeight,
-  joinDetails,
-} from '../../utils/format';
+import { formatCount, formatDateTime } from '../../utils/format';
 import { Card } from '../base/Card';
 import { DetailRow } from '../base/DetailRow';
-import { ListRow } from '../base/ListRow';
 import { Section } from '../layout/Section';
-import { ServiceIconTile } from '../packages/ServiceIconTile';
 import { formatFee } from './deliveryFormat';
 import { ExpandableListCard } from './ExpandableListCard';
+import { ParcelRow } from './ParcelRow';
 
 /**
  * The packages and the fee of a delivery.
@@ -24,13 +17,7 @@ export function DeliveryPackages({ delivery, onOpenPackage }) {
         <ExpandableListCard
           items={delivery.packages}
           renderRow={(parcel) => (
-            <ListRow
-              key={parcel.id}
-              leading={<ServiceIconTile origin={parcel.origin} mode={parcel.mode} />}
-              title={formatParcelTitle(parcel)}
-              subtitle={joinDetails(formatWeight(parcel.weightLb), parcel.trackingNumber)}
-              onPress={() => onOpenPackage(parcel.id)}
-            />
+            <ParcelRow key={parcel.id} parcel={parcel} onPress={() => onOpenPackage(parcel.id)} />
           )}
         />
       )}

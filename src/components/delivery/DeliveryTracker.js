@@ -8,6 +8,7 @@ import { listDeliverySteps } from './deliverySteps';
 
 const MARKER_SIZE = 36;
 const MAX_FONT_SCALE = 1.1;
+const SHORT_LABELS = { out_for_delivery: 'On the way' };
 
 /** The progress of a delivery, for the green Header. */
 export function DeliveryTracker({ status }) {
@@ -40,7 +41,7 @@ export function DeliveryTracker({ status }) {
             align="center"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {DELIVERY_STATUSES[step].label}
+            {SHORT_LABELS[step] ?? DELIVERY_STATUSES[step].label}
           </Text>
         </View>
       ))}

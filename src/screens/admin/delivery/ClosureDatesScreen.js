@@ -60,7 +60,7 @@ export function ClosureDatesScreen() {
           control={form.control}
           name="reason"
           label="Reason (optional)"
-          placeholder="Stocktaking, storm warning"
+          placeholder="For example: stocktaking"
           returnKeyType="done"
         />
         <IconText icon="information-circle-outline">

@@ -10,12 +10,15 @@ import { useSaveDeliveryFees } from '../../../hooks/deliverySettings';
 import { getNextKeyProps, useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { formatNumber } from '../../../utils/format';
 import { parseNumber } from '../../../utils/parseNumber';
 import { showSuccessToast } from '../../../utils/toast';
 import { ParishFeeField } from './ParishFeeField';
 
 // A field name cannot be the parish, because the form library reads its period as a path separator.
 const getFieldName = (index) => `feeTexts.${index}`;
+
+const toFeeText = ({ feeJmd }) => (feeJmd === null ? '' : formatNumber(feeJmd));
 
 /** @param {{ savedFees: import('../../../services/schema').DeliveryFee[] }} props */
 export function DeliveryFeesForm({ savedFees }) {
@@ -24,7 +27,7 @@ export function DeliveryFeesForm({ savedFees }) {
   // Changes are measured from the fees as loaded, so a save keeps another admin's newer fees.
   const [initialFees] = useState(savedFees);
   const form = useForm({
-    defaultValues: { feeTexts: initialFees.map(({ feeJmd }) => String(feeJmd ?? '')) },
+    defaultValues: { feeTexts: initialFees.map(toFeeText) },
   });
   const feeTexts = useWatch({ control: form.control, name: 'feeTexts' });
   const fees = initialFees.map(({ parish }, index) => ({
@@ -68,7 +71,7 @@ export function DeliveryFeesForm({ savedFees }) {
     >
       <Banner
         title="One fee per delivery"
-        message="Leave a parish blank for no delivery, or enter 0 for free delivery. Booked deliveries keep their fee."
+        message="Blank means no delivery, and 0 means free. Booked deliveries keep their fee."
       />
       <Row wrap align="flex-start">
         {fees.map((fee, index) => (

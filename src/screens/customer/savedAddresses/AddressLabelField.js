@@ -15,7 +15,7 @@ export function AddressLabelField({ form }) {
         control={form.control}
         name="label"
         label="Address name"
-        placeholder="Home, Office, Mum’s house"
+        placeholder="Type a name, or pick one below"
         autoCapitalize="words"
         maxLength={60}
         rules={{ required: 'Give this address a name.' }}

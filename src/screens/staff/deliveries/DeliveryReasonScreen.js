@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { Banner } from '../../../components/base/Banner';
 import { Button } from '../../../components/base/Button';
-import { Card } from '../../../components/base/Card';
 import { FormSkeleton } from '../../../components/feedback/FormSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { ChoiceField } from '../../../components/form/ChoiceField';
@@ -12,8 +11,8 @@ import { useDelivery, useDeliveryAction } from '../../../hooks/deliveries';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { formatCount, joinDetails } from '../../../utils/format';
 import { showSuccessToast } from '../../../utils/toast';
-import { DeliverySummary } from './DeliverySummary';
 import { formatReason, OTHER_REASON, REASON_FORMS } from './reasonForms';
 
 // The server's limit of 500 characters also covers the chosen reason.
@@ -61,9 +60,14 @@ export function DeliveryReasonScreen({ navigation, route }) {
       <QueryView query={query} skeleton={<FormSkeleton />}>
         {(delivery) => (
           <>
-            <Card>
-              <DeliverySummary delivery={delivery} />
-            </Card>
+            <Banner
+              tone="warning"
+              title={joinDetails(
+                delivery.customer.fullName,
+                formatCount(delivery.packages.length, 'package'),
+              )}
+              message={wording.consequence}
+            />
             <ChoiceField
               stacked
               control={form.control}
@@ -80,7 +84,6 @@ export function DeliveryReasonScreen({ navigation, route }) {
               hint="The customer sees the reason and this note."
               rules={NOTE_RULES}
             />
-            <Banner message={wording.consequence} />
           </>
         )}
       </QueryView>

@@ -45,7 +45,7 @@ export function PickupCustomerSearch() {
         <Banner
           icon="qr-code"
           title="Who is collecting?"
-          message="Scan the pass in their app, or find their account. They open the pass by tapping their account number on Home."
+          message="Search above, or scan their pass. It opens from the account number on their Home screen."
         />
         <GroupLabel title="Customers" />
       </CustomerSearch>

@@ -41,7 +41,7 @@ export function PickupForm({ customer, packages, onCollected, ...screenProps }) 
   const collectMutation = useCollectPackages();
   const submitForm = useFormSubmit(form, collectMutation, {
     toVariables: ({ recipientName }) => ({ packageIds, recipientName }),
-    onSuccess: (batch, { recipientName }) => onCollected({ ...batch, recipientName }),
+    onSuccess: (batch, { recipientName }) => onCollected({ ...batch, packages, recipientName }),
   });
 
   if (packages.length === 0) {

@@ -1,51 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/base/Banner';
 import { Button } from '../../../components/base/Button';
+import { CheckMark } from '../../../components/base/CheckMark';
 import { ListRow } from '../../../components/base/ListRow';
 import { ExpandableListCard } from '../../../components/delivery/ExpandableListCard';
+import { ParcelRow } from '../../../components/delivery/ParcelRow';
 import { SuccessSummary } from '../../../components/delivery/SuccessSummary';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layout/Screen';
 import { formatCount } from '../../../utils/format';
 
-/** @typedef {import('../../../services/schema').BatchResult & { recipientName: string }} Result */
+/** @import { BatchResult, Package } from '../../../services/schema' */
+
+/** @typedef {BatchResult & { packages: Package[], recipientName: string }} Result */
 
 /** @param {{ header: React.ReactNode, result: Result }} props */
-export function PickupResult({ header, result: { updatedIds, failures, recipientName } }) {
+export function PickupResult({
+  header,
+  result: { updatedIds, failures, packages, recipientName },
+}) {
   const navigation = useNavigation();
+  const collectedPackages = packages.filter(({ id }) => updatedIds.includes(id));
   return (
     <Screen header={header} footer={<Button title="Done" onPress={() => navigation.goBack()} />}>
       {failures.length > 0 && (
         <>
           <Banner
             tone="danger"
-            title={`Keep ${formatCount(failures.length, 'package')} at the branch`}
-            message="These couldn’t be recorded as collected."
+            title={`Don’t hand over ${formatCount(failures.length, 'package')}`}
+            message="The pickup wasn’t recorded for what is listed below."
+          />
+          <ExpandableListCard items={failures} renderRow={renderFailure} />
+        </>
+      )}
+      {collectedPackages.length > 0 && (
+        <>
+          <SuccessSummary
+            title={`${formatCount(collectedPackages.length, 'package')} handed over`}
+            message={`Collected by ${recipientName.trim()}`}
           />
           <ExpandableListCard
-            items={failures}
-            renderRow={({ packageId, trackingNumber, message }) => (
-              <ListRow
-                key={packageId}
-                icon="alert-circle-outline"
-                tone="danger"
-                title={trackingNumber}
-                subtitle={message}
-              />
+            items={collectedPackages}
+            renderRow={(parcel) => (
+              <ParcelRow key={parcel.id} parcel={parcel} trailing={<CheckMark checked />} />
             )}
           />
         </>
       )}
-      {updatedIds.length > 0 && (
-        <View style={styles.summary}>
-          <SuccessSummary
-            title={`${formatCount(updatedIds.length, 'package')} handed over`}
-            message={`Collected by ${recipientName.trim()}. We’ve let the customer know.`}
-          />
-        </View>
-      )}
-      {updatedIds.length === 0 && failures.length === 0 && (
+      {collectedPackages.length === 0 && failures.length === 0 && (
         <EmptyState
           illustration="done"
           title="Already collected"
@@ -56,4 +58,14 @@ export function PickupResult({ header, result: { updatedIds, failures, recipient
   );
 }
 
-const styles = StyleSheet.create({ summary: { flexGrow: 1, justifyContent: 'center' } });
+function renderFailure({ packageId, trackingNumber, message }) {
+  return (
+    <ListRow
+      key={packageId}
+      icon="alert-circle-outline"
+      tone="danger"
+      title={trackingNumber}
+      subtitle={message}
+    />
+  );
+}
