@@ -11,7 +11,6 @@ import (
 
 	"swallowtail/server/internal/account"
 	"swallowtail/server/internal/apperror"
-	"swallowtail/server/internal/database"
 )
 
 // The pinned packages fit in one page.
@@ -29,18 +28,16 @@ type PinnedOrderInput struct {
 
 // Pin puts a package after the customer's other pinned packages.
 func (s *Service) Pin(ctx context.Context, customer account.User, packageID uuid.UUID) (View, error) {
-	return database.RunInTransaction(ctx, s.DB, func(tx *gorm.DB) (View, error) {
-		// Concurrent pins would take the same position, and no reordering could separate them.
-		if _, err := account.LockUser(tx, customer.ID); err != nil {
-			return View{}, err
-		}
-		return editPackage(tx, customer, packageID, assignLastPosition)
-	})
+	return s.updatePackage(ctx, customer, packageID, assignLastPosition)
 }
 
 func assignLastPosition(tx *gorm.DB, pkg *Package) error {
 	if pkg.PinnedOrder != nil {
 		return nil
+	}
+	// Concurrent pins would take the same position, and no reordering could separate them.
+	if _, err := account.LockUser(tx, *pkg.UserID); err != nil {
+		return err
 	}
 	var positions []int
 	err := tx.Model(&Package{}).Where("user_id = ? AND pinned_order IS NOT NULL", pkg.UserID).Pluck("pinned_order", &positions).Error

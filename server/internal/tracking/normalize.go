@@ -5,6 +5,8 @@ import (
 	"regexp"
 	"strings"
 
+	"golang.org/x/text/unicode/norm"
+
 	"swallowtail/server/internal/apperror"
 	"swallowtail/server/internal/userinput"
 )
@@ -38,7 +40,9 @@ func Parse(text string) (string, error) {
 // Normalize returns the number that the shop shows, for typed text or a label's longer barcode.
 // Text of an unknown format is only compacted.
 func Normalize(text string) string {
-	return extractFromBarcode(scannerPrefixPattern.ReplaceAllString(userinput.CompactIdentifier(text), ""))
+	// Removing a separator can put a letter next to its combining accent.
+	compacted := norm.NFC.String(userinput.CompactIdentifier(text))
+	return extractFromBarcode(scannerPrefixPattern.ReplaceAllString(compacted, ""))
 }
 
 func countNonEmptyLines(text string) int {
