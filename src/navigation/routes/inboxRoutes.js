@@ -1,1 +1,3 @@
-export const inboxRoutes = [];
+import { SupportThreadScreen } from '../../screens/staff/support/SupportThreadScreen';
+
+export const inboxRoutes = [{ name: 'SupportThread', component: SupportThreadScreen }];
