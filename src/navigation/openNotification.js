@@ -6,5 +6,5 @@
 export function openNotification(navigation, { kind, packageId }) {
   if (kind === 'support') navigation.popTo('Tabs', { screen: 'Support' });
   else if (packageId) navigation.navigate('PackageDetail', { packageId });
-  else navigation.navigate('MyDeliveries');
+  else navigation.popTo('Tabs', { screen: 'Packages' });
 }

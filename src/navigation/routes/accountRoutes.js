@@ -1,1 +1,7 @@
-export const accountRoutes = [];
+import { ChangePasswordScreen } from '../../screens/account/ChangePasswordScreen';
+import { EditProfileScreen } from '../../screens/account/EditProfileScreen';
+
+export const accountRoutes = [
+  { name: 'EditProfile', component: EditProfileScreen },
+  { name: 'ChangePassword', component: ChangePasswordScreen },
+];

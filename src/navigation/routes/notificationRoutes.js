@@ -1,1 +1,7 @@
-export const notificationRoutes = [];
+import { NotificationSettingsScreen } from '../../screens/customer/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../../screens/customer/notifications/NotificationsScreen';
+
+export const notificationRoutes = [
+  { name: 'Notifications', component: NotificationsScreen },
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+];

@@ -1,0 +1,25 @@
+import { TextField } from '../../components/form/TextField';
+import { getNextKeyProps } from '../../hooks/useFormSubmit';
+import { AuthIntro } from '../auth/AuthIntro';
+import { EmailChangeFields } from './EmailChangeFields';
+
+export function StaffProfileFields({ form }) {
+  return (
+    <>
+      <AuthIntro icon="id-card-outline" title="Your staff account">
+        Customers see your name on your support replies.
+      </AuthIntro>
+      <TextField
+        control={form.control}
+        name="fullName"
+        label="Full name"
+        rules={{ required: 'Enter your full name.' }}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        {...getNextKeyProps(form, 'email')}
+      />
+      <EmailChangeFields control={form.control} />
+    </>
+  );
+}

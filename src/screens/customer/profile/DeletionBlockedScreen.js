@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/base/Button';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { spacing } from '../../../styles/theme';
+import { formatCount } from '../../../utils/format';
+import { AuthIntro } from '../../auth/AuthIntro';
+import { BlockingPackageCard } from './BlockingPackageCard';
+
+const getParcelId = (parcel) => parcel.id;
+const renderParcel = ({ item }) => <BlockingPackageCard parcel={item} />;
+
+export function DeletionBlockedScreen({ navigation, route }) {
+  const { parcels } = route.params;
+  return (
+    <Screen
+      scroll={false}
+      header={<Header back title="Data deletion" />}
+      footer={
+        <Button
+          variant="soft"
+          icon="chatbubbles-outline"
+          title="Contact support"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Support' })}
+        />
+      }
+    >
+      <FlashList
+        data={parcels}
+        keyExtractor={getParcelId}
+        renderItem={renderParcel}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <AuthIntro
+            icon="cube-outline"
+            title={`We still have ${formatCount(parcels.length, 'package')} of yours`}
+          >
+            We can’t delete your account yet. Ask again once everything below is delivered or
+            collected.
+          </AuthIntro>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { padding: spacing.lg } });
