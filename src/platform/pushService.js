@@ -22,12 +22,18 @@ export function createPushService(storage) {
     }),
   });
   return {
-    getPermissionStatus: async () => (await Notifications.getPermissionsAsync()).status,
+    getPermissionStatus,
     register: async () => ((await requestPermission()) ? getInstallationId(storage) : null),
     onReceive,
     onOpen,
     showNotification,
   };
+}
+
+// Android 13 and later report "denied" before the app has asked.
+async function getPermissionStatus() {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
 }
 
 async function requestPermission() {

@@ -133,3 +133,9 @@ describe('when a notification launched the app', () => {
     expect(handler).not.toHaveBeenCalled();
   });
 });
+
+test('reports a permission that can still be requested as undetermined', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', canAskAgain: true });
+
+  expect(await pushService.getPermissionStatus()).toBe('undetermined');
+});
