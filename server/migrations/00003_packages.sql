@@ -42,6 +42,7 @@ CREATE TABLE packages (
     matched_by_pre_alert  boolean NOT NULL,
     photo_file_name       text NOT NULL,
     recipient_name        text NOT NULL,
+    -- Set on a box that may share its tracking number with another open one.
     additional_box_id     uuid,
     rate_mode             text NOT NULL,
     rate_card_id          uuid REFERENCES rate_cards,

@@ -116,3 +116,24 @@ func TestConcurrentBatchesWriteOneEvent(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusOK: 4}, countByStatus)
 	assert.Equal(t, []parcel.Status{parcel.StatusReceived, parcel.StatusInTransit}, getEventStatuses(customer.GetPackage(pkg.ID)))
 }
+
+func TestReceiptRacingADeletionEitherBlocksItOrIsUnmatched(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	for range raceRoundCount {
+		customer := server.RegisterCustomer()
+		customer.Post("/me/deletion-request", nil).RequireSuccess()
+		trackingNumber := apptest.NewTrackingNumber()
+		label := apptest.Fields{"trackingNumber": trackingNumber, "accountNumber": customer.User.AccountNumber}
+		completionPath := "/deletion-requests/" + customer.User.ID.String() + "/complete"
+
+		countByStatus := raceRequests(
+			func() apptest.Response { return sendReceipt(server.Staff, label) },
+			func() apptest.Response { return server.Admin.Post(completionPath, nil) },
+		)
+
+		require.Equal(t, 1, countByStatus[http.StatusCreated])
+		deletionCount := countByStatus[http.StatusNoContent]
+		assert.Len(t, listPackages(server.Staff, "queue=unmatched&trackingNumber="+trackingNumber), deletionCount)
+	}
+}

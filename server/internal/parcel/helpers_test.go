@@ -95,8 +95,7 @@ func getEventStatuses(pkg parcel.View) []parcel.Status {
 
 // listNotificationTitles returns the titles, newest first.
 func listNotificationTitles(customer *apptest.Client) []string {
-	notifications := apptest.DecodeItems[notification.Notification](customer.Get("/notifications"))
-	return lo.Map(notifications, func(item notification.Notification, _ int) string { return item.Title })
+	return lo.Map(customer.ListNotifications(), func(item notification.Notification, _ int) string { return item.Title })
 }
 
 func countStoredFiles(server *apptest.Server) int {

@@ -11,8 +11,8 @@ import (
 	"swallowtail/server/internal/database"
 )
 
-// To avoid deadlocks, a transaction locks tracking numbers first, in sorted order, and then rows of
-// packages, in id order.
+// To avoid deadlocks, a transaction locks tracking numbers first, in sorted order, then rows of
+// packages, in id order, and a row of users last.
 
 // LockPackages returns the packages of query, locked in id order.
 func LockPackages(query *gorm.DB) ([]Package, error) {

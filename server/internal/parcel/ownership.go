@@ -20,7 +20,7 @@ func correctOwner(tx *gorm.DB, pkg *Package, ownerID *uuid.UUID) error {
 	if !pkg.MainStatus.isBefore(StatusReady) {
 		return errOwnerFixed
 	}
-	owner, err := account.FindCustomer(tx, *ownerID)
+	owner, err := account.FindCustomer(tx.Clauses(database.ForShare), *ownerID)
 	if err != nil {
 		return err
 	}

@@ -60,7 +60,8 @@ func (input ReceiptInput) isSameBox(pkg Package) bool {
 // matchLabel returns the pre-alert that a label belongs to, or else a new package. The new package
 // is unmatched when labelAccountNumber is no customer's.
 func matchLabel(tx *gorm.DB, trackingNumber, labelAccountNumber string, matches trackingMatches) (Package, error) {
-	customer, err := findLabelCustomer(tx, labelAccountNumber)
+	// The lock waits for a deletion of the customer, whose number is then retired.
+	customer, err := findLabelCustomer(tx.Clauses(database.ForShare), labelAccountNumber)
 	if err != nil {
 		return Package{}, err
 	}

@@ -55,6 +55,14 @@ func TestCalculatorAcceptsInputAtItsLimits(t *testing.T) {
 	assert.Positive(t, getEstimate(server, "mode=sea_usa&cubicFt=2500").TotalJMD)
 }
 
+func TestCalculatorTreatsABlankValueAsAbsent(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	server.SaveRateCard()
+
+	assert.Equal(t, pricing.DutyNotIncluded, getEstimate(server, "mode=air_usa&weightLb=1&valueUsd=").DutyStatus)
+}
+
 func TestCalculatorNamesTheInvalidField(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
