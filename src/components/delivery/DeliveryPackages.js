@@ -11,9 +11,11 @@ import { ParcelRow } from './ParcelRow';
  * @param {{ delivery: import('../../services/schema').DeliveryRequest, onOpenPackage: (packageId: string) => void }} props
  */
 export function DeliveryPackages({ delivery, onOpenPackage }) {
+  // A request that was cancelled because its packages were collected has none left.
+  const packageCount = delivery.packages.length;
   return (
-    <Section title={formatCount(delivery.packages.length, 'package')}>
-      {delivery.packages.length > 0 && (
+    <Section title={packageCount > 0 ? formatCount(packageCount, 'package') : 'Booking'}>
+      {packageCount > 0 && (
         <ExpandableListCard
           items={delivery.packages}
           renderRow={(parcel) => (

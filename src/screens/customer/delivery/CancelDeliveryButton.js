@@ -5,7 +5,7 @@ import { useDeliveryAction } from '../../../hooks/deliveries';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../services/apiError';
 import { formatDate } from '../../../utils/format';
-import { showErrorToast } from '../../../utils/toast';
+import { showErrorToast, showSuccessToast } from '../../../utils/toast';
 
 export function CancelDeliveryButton({ delivery }) {
   const confirm = useConfirm();
@@ -25,12 +25,12 @@ export function CancelDeliveryButton({ delivery }) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    actionMutation.mutate(
-      { action: 'cancel' },
-      {
-        onError: (error) => showErrorToast(getErrorMessage(error)),
-      },
-    );
+    try {
+      await actionMutation.mutateAsync({ action: 'cancel' });
+      showSuccessToast('Delivery cancelled');
+    } catch (error) {
+      showErrorToast(getErrorMessage(error));
+    }
   }
 
   return (

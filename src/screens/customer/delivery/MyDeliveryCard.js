@@ -47,9 +47,11 @@ export function MyDeliveryCard({ delivery }) {
       )}
       <Row wrap gap="xs" justify="space-between">
         <DeliveryStatusPill status={status} />
-        <Text variant="secondary" color="textMuted">
-          {formatPackagesAndFee(delivery)}
-        </Text>
+        {status !== 'cancelled' && (
+          <Text variant="secondary" color="textMuted">
+            {formatPackagesAndFee(delivery)}
+          </Text>
+        )}
       </Row>
       {Boolean(note) && (
         <>

@@ -1,47 +1,11 @@
-import { useState } from 'react';
-import { QueryView } from '../../../components/feedback/QueryView';
-import { Header } from '../../../components/layout/Header';
-import { Screen } from '../../../components/layout/Screen';
-import { useCustomer } from '../../../hooks/customers';
-import { useCollectablePackages } from '../../../hooks/readyPackages';
+import { CustomerPickupScreen } from './CustomerPickupScreen';
 import { PickupCustomerSearch } from './PickupCustomerSearch';
-import { PickupForm } from './PickupForm';
-import { PickupResult } from './PickupResult';
 
 /** Params: `customerId`. Without it, the screen finds the customer. */
 export function BranchPickupScreen({ route }) {
-  const customerId = route.params?.customerId;
-  return customerId ? (
-    <CustomerPickup key={customerId} customerId={customerId} />
+  return route.params?.customerId ? (
+    <CustomerPickupScreen route={route} />
   ) : (
     <PickupCustomerSearch />
-  );
-}
-
-function CustomerPickup({ customerId }) {
-  const customerQuery = useCustomer(customerId);
-  const packagesQuery = useCollectablePackages(customerId);
-  const [result, setResult] = useState(null);
-  const queries = [customerQuery, packagesQuery];
-  const pendingQuery = queries.find((query) => query.data === undefined);
-  const refetchAll = () => Promise.all(queries.map((query) => query.refetch()));
-  const header = <Header back title="Branch pickup" />;
-
-  if (result) return <PickupResult header={header} result={result} />;
-  if (pendingQuery) {
-    return (
-      <Screen header={header}>
-        <QueryView query={{ ...pendingQuery, refetch: refetchAll }} />
-      </Screen>
-    );
-  }
-  return (
-    <PickupForm
-      header={header}
-      customer={customerQuery.data}
-      packages={packagesQuery.data}
-      onRefresh={refetchAll}
-      onCollected={setResult}
-    />
   );
 }

@@ -41,7 +41,7 @@ test('opens the customer whose account number is on the scanned pass', async () 
   await scanBarcode(platform, 'SJ104233');
 
   await waitFor(() =>
-    expect(onNavigate).toHaveBeenCalledWith('BranchPickup', { customerId: 'user-1' }),
+    expect(onNavigate).toHaveBeenCalledWith('CustomerPickup', { customerId: 'user-1' }),
   );
 });
 

@@ -15,7 +15,8 @@ export function PickupCustomerSearch() {
   const isOnline = useIsOnline();
   const [isScannerOpen, setIsScannerOpen] = useState(false);
   const lookupMutation = usePassLookup();
-  const openPickup = (customer) => navigation.push('BranchPickup', { customerId: customer.id });
+  const openPickup = (customer) =>
+    navigation.navigate('CustomerPickup', { customerId: customer.id });
 
   function lookUpPass(barcode) {
     lookupMutation.mutate(barcode, {
