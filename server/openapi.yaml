@@ -780,7 +780,7 @@ paths:
           schema: { type: string, enum: [in_transit, ready, delivered, all] }
         - name: q
           in: query
-          description: Words of the description or store, a part of the tracking number, or an account number.
+          description: Words of the description or store, a part of the tracking number or, for staff, an account number.
           schema: { type: string, maxLength: 200 }
         - name: origin
           in: query
@@ -835,7 +835,7 @@ paths:
       parameters:
         - name: q
           in: query
-          description: Words of the description or store, a part of the tracking number, or an account number.
+          description: Words of the description or store, or a part of the tracking number.
           schema: { type: string, maxLength: 200 }
         - name: origin
           in: query
@@ -3194,7 +3194,7 @@ components:
         expectedArrivalDate: { type: string, format: date }
         status:
           allOf: [{ $ref: '#/components/schemas/PackageStatus' }]
-          description: The most common main status of its packages.
+          description: The most common main status of its packages that are not held.
         hasDeparted: { type: boolean }
         packageCount: { type: integer }
         unapprovedInvoiceCount: { type: integer }
