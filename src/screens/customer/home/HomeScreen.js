@@ -1,6 +1,8 @@
+import { PendingDeletionBanner } from '../../../components/account/PendingDeletionBanner';
 import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Screen } from '../../../components/layout/Screen';
+import { PushPermissionHint } from '../../../components/notifications/PushPermissionHint';
 import { useSession } from '../../../context/SessionContext';
 import { useHome } from '../../../hooks/home';
 import { HomeHeader } from './HomeHeader';
@@ -22,9 +24,11 @@ export function HomeScreen() {
       onRefresh={query.refetch}
       updatedAt={query.dataUpdatedAt}
     >
+      <PendingDeletionBanner />
       {isNewAccount && !packageCount && <NewAccountCard accountNumber={user.accountNumber} />}
       {home?.invoiceNeededCount > 0 && <MissingInvoiceBanner home={home} />}
       {packageCount === 0 && <HowItWorks />}
+      <PushPermissionHint />
       <HomeShortcuts bookableCount={home?.bookableCount} />
       <QueryView query={query} skeleton={<CardListSkeleton count={3} />}>
         {({ latestEvents }) => latestEvents.length > 0 && <LatestUpdates events={latestEvents} />}
