@@ -9,8 +9,9 @@ import { getFileDisplay } from './fileTypes';
  */
 export function DocumentRow({ document, action }) {
   const navigation = useNavigation();
-  const { name, fileUrl, mimeType, sizeBytes, uploadedAt } = document;
+  const { kind, name, fileUrl, mimeType, sizeBytes, uploadedAt } = document;
   const { label, icon, tone } = getFileDisplay(document);
+  const title = kind === 'invoice' ? 'Invoice' : name;
   return (
     <ListRow
       aria-label={`View ${name}`}
@@ -20,7 +21,7 @@ export function DocumentRow({ document, action }) {
       tone={tone}
       trailing={action ? null : undefined}
       action={action}
-      onPress={() => navigation.navigate('FileViewer', { title: name, fileUrl, mimeType })}
+      onPress={() => navigation.navigate('FileViewer', { title, fileUrl, mimeType })}
     />
   );
 }

@@ -25,7 +25,7 @@ export function InvoiceUploadScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<Header back title="Invoice" />}
+      header={<Header back title="Upload invoice" />}
       footer={
         query.data?.acceptsUploads && (
           <UploadFooter

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/base/Button';
 import { Card } from '../../../components/base/Card';
 import { IconTile } from '../../../components/base/IconTile';
@@ -12,6 +12,9 @@ import { copyText } from '../../../utils/copyText';
 import { AddressLines } from './AddressLines';
 import { AddressSummary } from './AddressSummary';
 
+// With large text, the Copy button wraps below the heading.
+const HEADING_WIDTH = 150;
+
 /**
  * An overseas address, which expands into the lines that shops ask for one by one.
  * @param {object} props
@@ -21,14 +24,19 @@ import { AddressSummary } from './AddressSummary';
  */
 export function WarehouseAddressCard({ address, customer, initiallyExpanded }) {
   const [isExpanded, setIsExpanded] = useState(initiallyExpanded);
+  const { fontScale } = useWindowDimensions();
   const { label, summary, icon, tone } = getWarehouseService(address.id);
   const addressName = `${label} address`;
   const toggleExpanded = () => setIsExpanded(!isExpanded);
 
   return (
     <Card role="group" aria-label={addressName} style={styles.card}>
-      <Row gap="sm">
-        <Touchable aria-expanded={isExpanded} style={styles.heading} onPress={toggleExpanded}>
+      <Row wrap gap="sm">
+        <Touchable
+          aria-expanded={isExpanded}
+          style={{ flexGrow: 1, width: HEADING_WIDTH * fontScale, maxWidth: '100%' }}
+          onPress={toggleExpanded}
+        >
           <Row>
             <IconTile icon={icon} tone={tone} />
             <Stack grow gap="none">
@@ -59,5 +67,4 @@ export function WarehouseAddressCard({ address, customer, initiallyExpanded }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 6 },
-  heading: { flex: 1 },
 });

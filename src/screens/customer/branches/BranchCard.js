@@ -10,6 +10,9 @@ import { Stack } from '../../../components/layout/Stack';
 import { createStyles } from '../../../styles/createStyles';
 import { useTheme } from '../../../styles/theme';
 
+/** Starts a new line after each time range of `hours`, which is free text. */
+const formatHours = (hours) => hours.replace(/([AP]M)[,;]\s*/gi, '$1\n');
+
 /**
  * @param {object} props Other props go to the Card.
  * @param {import('../../../services/schema').Branch} props.branch
@@ -45,7 +48,7 @@ export function BranchCard({ branch, selected, loading, ...cardProps }) {
         )}
       </Row>
       <Stack gap="sm">
-        <IconText icon="time-outline">{branch.hours}</IconText>
+        <IconText icon="time-outline">{formatHours(branch.hours)}</IconText>
         <IconText icon="call-outline">{branch.contactLabel}</IconText>
       </Stack>
     </Card>

@@ -6,7 +6,7 @@ import { NumberField } from '../../../components/form/NumberField';
 import { Row } from '../../../components/layout/Row';
 import { getNextKeyProps } from '../../../hooks/useFormSubmit';
 import { spacing } from '../../../styles/theme';
-import { DIMENSION_NAMES, isPricedByVolume } from './estimateParams';
+import { getSizeNames, isPricedByVolume } from './estimateParams';
 
 const FIELD_PROPS = {
   weightLb: { label: 'Weight', suffix: 'lb', max: 1000 },
@@ -26,37 +26,26 @@ const FIELD_PROPS = {
  */
 export function CargoFields({ form, mode, volumeError }) {
   const usesDimensions = useWatch({ control: form.control, name: 'usesDimensions' });
-  const isByVolume = isPricedByVolume(mode);
-  const showsDimensions = isByVolume && usesDimensions;
-
-  const renderField = (name, nextName) => (
-    <NumberField
-      key={name}
-      control={form.control}
-      name={name}
-      returnKeyType="done"
-      style={styles.field}
-      {...FIELD_PROPS[name]}
-      {...(nextName && getNextKeyProps(form, nextName))}
-    />
-  );
+  const names = [...getSizeNames(mode, usesDimensions), 'valueUsd'];
 
   return (
     <>
-      {showsDimensions && (
-        <Field error={volumeError}>
-          <Row gap="sm" align="flex-start">
-            {DIMENSION_NAMES.map((name, index) =>
-              renderField(name, DIMENSION_NAMES[index + 1] ?? 'valueUsd'),
-            )}
-          </Row>
-        </Field>
-      )}
-      <Row align="flex-start">
-        {!showsDimensions && renderField(isByVolume ? 'cubicFt' : 'weightLb', 'valueUsd')}
-        {renderField('valueUsd')}
-      </Row>
-      {isByVolume && (
+      <Field error={volumeError}>
+        <Row wrap align="flex-start">
+          {names.map((name, index) => (
+            <NumberField
+              key={name}
+              control={form.control}
+              name={name}
+              returnKeyType="done"
+              style={styles.field}
+              {...FIELD_PROPS[name]}
+              {...(names[index + 1] && getNextKeyProps(form, names[index + 1]))}
+            />
+          ))}
+        </Row>
+      </Field>
+      {isPricedByVolume(mode) && (
         <Button
           variant="link"
           icon={usesDimensions ? 'create-outline' : 'cube-outline'}
@@ -70,6 +59,6 @@ export function CargoFields({ form, mode, volumeError }) {
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
+  field: { flexGrow: 1, width: '40%' },
   toggle: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: -spacing.sm },
 });

@@ -28,7 +28,7 @@ export function EstimateResult({ query, hasErrors, prompt }) {
       />
     );
   }
-  if (error && !error.fields) {
+  if (error && !error.fields && !estimate) {
     return (
       <Card>
         <ErrorState error={error} onRetry={query.refetch} />

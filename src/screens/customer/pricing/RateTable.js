@@ -25,13 +25,13 @@ const ROWS = [
       dutyFreeLimitUsd > 0 ? `US$${formatNumber(dutyFreeLimitUsd)}` : 'None',
   },
   { label: 'US$1 equals', formatCell: (card) => formatJmd(card.usdToJmd) },
-  { label: 'Since', formatCell: (card) => formatDateWithYear(card.effectiveFrom), isMuted: true },
 ];
 
 const cellProps = { align: 'center', maxFontSizeMultiplier: MAX_CELL_FONT_SCALE };
 
 /** @param {{ rateCards: import('../../../services/schema').RateCard[] }} props One column each. */
 export function RateTable({ rateCards }) {
+  const effectiveDates = rateCards.map((card) => card.effectiveFrom).sort();
   return (
     <ListCard>
       <TableRow>
@@ -42,6 +42,9 @@ export function RateTable({ rateCards }) {
       {ROWS.map((row) => (
         <RateRow key={row.label} rateCards={rateCards} {...row} />
       ))}
+      <Text variant="caption" color="textMuted" style={{ paddingVertical: spacing.md }}>
+        A unit is 1 lb or 1 cu ft. In effect since {formatDateWithYear(effectiveDates.at(-1))}.
+      </Text>
     </ListCard>
   );
 }
@@ -63,11 +66,10 @@ function ColumnHeader({ card }) {
   );
 }
 
-function RateRow({ rateCards, label, formatCell, isMuted }) {
+function RateRow({ rateCards, label, formatCell }) {
   const namedCells = rateCards.map(
     (card) => `${SERVICES[card.mode].rateLabel} ${formatCell(card)}`,
   );
-  const textProps = isMuted ? { variant: 'caption', color: 'textMuted' } : { variant: 'bodyBold' };
   return (
     <TableRow
       accessible
@@ -77,7 +79,7 @@ function RateRow({ rateCards, label, formatCell, isMuted }) {
     >
       {rateCards.map((card) => (
         <Stack key={card.mode} grow>
-          <Text {...textProps} {...cellProps}>
+          <Text variant="bodyBold" {...cellProps}>
             {formatCell(card)}
           </Text>
         </Stack>

@@ -1,12 +1,11 @@
 import { parseNumber } from '../../../utils/parseNumber';
 
-export const DIMENSION_NAMES = ['lengthIn', 'widthIn', 'heightIn'];
-
 export const isPricedByVolume = (mode) => mode === 'sea_usa';
 
-function getSizeNames(mode, usesDimensions) {
+/** Returns the names of the form fields that give the size of the cargo. */
+export function getSizeNames(mode, usesDimensions) {
   if (!isPricedByVolume(mode)) return ['weightLb'];
-  return usesDimensions ? DIMENSION_NAMES : ['cubicFt'];
+  return usesDimensions ? ['lengthIn', 'widthIn', 'heightIn'] : ['cubicFt'];
 }
 
 /**
