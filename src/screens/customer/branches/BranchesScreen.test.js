@@ -16,6 +16,8 @@ test('makes the tapped branch the default', async () => {
   const changes = { defaultBranchId: 'branch-2' };
   apiMock.onPatch('/me', changes).reply(200, buildUser(changes));
   await renderScreen(BranchesScreen);
+  await screen.findByRole('radio', { name: /Half Way Tree/, checked: true });
+  apiMock.onGet('/me').reply(200, buildUser(changes));
 
   await pressControl('radio', /Portmore/);
 
