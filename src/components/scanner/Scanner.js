@@ -1,26 +1,37 @@
 import { useIsFocused } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { usePlatform } from '../../context/PlatformContext';
 import { createStyles } from '../../styles/createStyles';
 import { IconButton } from '../base/IconButton';
 import { CameraPermissionPrompt } from './CameraPermissionPrompt';
 import { useIsAppActive } from './useIsAppActive';
 
+const HEIGHTS = { regular: 132, compact: 64 };
+const SHORT_WINDOW_HEIGHT = 700;
+
+function useDefaultHeight() {
+  const { height } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return isKeyboardVisible || height < SHORT_WINDOW_HEIGHT ? HEIGHTS.compact : HEIGHTS.regular;
+}
+
 /**
  * A viewfinder that scans continuously. The camera runs only while its screen is focused and the
  * app is in the foreground.
  * @param {object} props
  * @param {(barcode: string) => void} props.onScan Called once each time a barcode comes into view.
- * @param {number} [props.height]
+ * @param {number} [props.height] By default it shrinks when the screen is short of space.
  */
-export function Scanner({ onScan, height = 132 }) {
+export function Scanner({ onScan, height }) {
   const styles = useStyles();
   const { BarcodeView, useCameraPermission } = usePlatform();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const defaultHeight = useDefaultHeight();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   function handleScan(barcode) {
@@ -30,14 +41,14 @@ export function Scanner({ onScan, height = 132 }) {
 
   if (permission.status !== 'granted') {
     return (
-      <View style={[styles.viewfinder, { minHeight: height }]}>
+      <View style={[styles.viewfinder, { minHeight: height ?? defaultHeight }]}>
         {permission.status && <CameraPermissionPrompt permission={permission} />}
       </View>
     );
   }
 
   return (
-    <View style={[styles.viewfinder, { height }]}>
+    <View style={[styles.viewfinder, { height: height ?? defaultHeight }]}>
       {isFocused && isAppActive && (
         <BarcodeView isTorchOn={isTorchOn} style={StyleSheet.absoluteFill} onScan={handleScan} />
       )}
@@ -53,7 +64,7 @@ export function Scanner({ onScan, height = 132 }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   viewfinder: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -62,8 +73,9 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     overflow: 'hidden',
   },
   frame: {
-    width: '69%',
+    alignSelf: 'stretch',
     height: '68%',
+    marginHorizontal: sizes.target + spacing.md,
     borderWidth: 2,
     borderColor: colors.accent,
     borderRadius: radii.tile,

@@ -1,4 +1,3 @@
-import { Linking } from 'react-native';
 import { Banner } from '../../../components/base/Banner';
 import { Card } from '../../../components/base/Card';
 import { IconButton } from '../../../components/base/IconButton';
@@ -7,16 +6,9 @@ import { ListRow } from '../../../components/base/ListRow';
 import { Stat } from '../../../components/base/Stat';
 import { Row } from '../../../components/layout/Row';
 import { useBranches } from '../../../hooks/branches';
+import { callPhone, composeEmail } from '../../../utils/contactLinks';
 import { copyText } from '../../../utils/copyText';
 import { formatDate, formatDateWithYear, formatPhone } from '../../../utils/format';
-import { showErrorToast } from '../../../utils/toast';
-
-function openLink(url, failureMessage) {
-  Linking.openURL(url).catch(() => showErrorToast(failureMessage));
-}
-
-// An address can contain `?` and `&`, which would otherwise start the headers of the mail.
-const buildMailUrl = (email) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 
 /** @param {{ customer: import('../../../services/schema').User }} props */
 export function CustomerProfile({ customer }) {
@@ -38,14 +30,14 @@ export function CustomerProfile({ customer }) {
           icon="call-outline"
           title={formatPhone(phone)}
           subtitle="Call"
-          onPress={() => openLink(`tel:${phone}`, 'This device can’t make calls.')}
+          onPress={() => callPhone(phone)}
         />
         <ListRow
           icon="mail-outline"
           tone="info"
           title={email}
           subtitle="Send an e-mail"
-          onPress={() => openLink(buildMailUrl(email), 'This device has no e-mail app.')}
+          onPress={() => composeEmail(email)}
         />
         <ListRow
           icon="id-card-outline"

@@ -1,7 +1,8 @@
+import { ScrollView, StyleSheet } from 'react-native';
 import { FilterChip } from '../../../components/base/FilterChip';
-import { Row } from '../../../components/layout/Row';
 import { INVOICE_STATUSES, PACKAGE_STATUSES } from '../../../constants/packageStatus';
 import { MODE_OPTIONS, ORIGIN_OPTIONS } from '../../../constants/services';
+import { spacing } from '../../../styles/theme';
 
 const toOptions = (displays) =>
   Object.entries(displays).map(([value, { label }]) => ({ value, label }));
@@ -19,7 +20,13 @@ const FILTERS = [
  */
 export function StaffPackageFilters({ filter, baseFilter, onChange }) {
   return (
-    <Row wrap gap="xs">
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
       {FILTERS.filter(({ name }) => !baseFilter[name]).map(({ name, label, options }) => (
         <FilterChip
           key={name}
@@ -29,6 +36,11 @@ export function StaffPackageFilters({ filter, baseFilter, onChange }) {
           onChange={(value) => onChange({ ...filter, [name]: value })}
         />
       ))}
-    </Row>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

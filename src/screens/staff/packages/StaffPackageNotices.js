@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../../components/base/Banner';
+import { Button } from '../../../components/base/Button';
 import { getParcelStatusDisplay } from '../../../constants/packageStatus';
+import { useSession } from '../../../context/SessionContext';
 
 /**
  * What a package is waiting for. A notice that staff can resolve opens the screen that does.
@@ -8,6 +10,7 @@ import { getParcelStatusDisplay } from '../../../constants/packageStatus';
  */
 export function StaffPackageNotices({ parcel }) {
   const navigation = useNavigation();
+  const { user } = useSession();
   const { label, tone, icon } = getParcelStatusDisplay(parcel);
   const statusNotice = (
     <Banner tone={tone} icon={icon} title={label} message={parcel.events.at(-1)?.note} />
@@ -19,6 +22,15 @@ export function StaffPackageNotices({ parcel }) {
   return (
     <>
       {parcel.status !== parcel.mainStatus && statusNotice}
+      {parcel.status === 'exception' && user.role === 'admin' && (
+        <Button
+          compact
+          variant="neutral"
+          icon="close-circle-outline"
+          title="Close as lost, returned or seized"
+          onPress={() => openScreen('ClosePackage')}
+        />
+      )}
       {parcel.status === 'prealerted' && (
         <Banner
           icon="time"

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/base/Button';
 import { Icon } from '../../../components/base/Icon';
 import { IconButton } from '../../../components/base/IconButton';
 import { Text } from '../../../components/base/Text';
@@ -8,7 +9,6 @@ import { Row } from '../../../components/layout/Row';
 import { TrackingNumberField } from '../../../components/warehouse/TrackingNumberField';
 import { getNextKeyProps } from '../../../hooks/useFormSubmit';
 import { useReceiptLookup } from '../../../hooks/warehouse';
-import { spacing } from '../../../styles/theme';
 import { AlreadyReceivedNotice } from './AlreadyReceivedNotice';
 import { PreAlertMatches } from './PreAlertMatches';
 import { UnknownAccountNotice } from './UnknownAccountNotice';
@@ -34,10 +34,25 @@ export function LabelFields({ form, trackingLookup = NO_MATCHES, onDiscard }) {
   const customer = accountLookup?.customer;
   // A shorter number is still being typed, unless the clerk has moved on to the weight.
   const isAccountEntered = COMPLETE_ACCOUNT_NUMBER.test(accountNumber) || weightLb !== '';
+  const offeredPreAlert = accountNumber === '' && preAlerts.length === 1 ? preAlerts[0] : null;
 
   function fillAccountNumber(offeredNumber) {
     form.setValue('accountNumber', offeredNumber);
     form.setFocus('weightLb');
+  }
+
+  // The usual offer goes inside the field, where the keyboard cannot cover it.
+  function renderAccountSuffix() {
+    if (!offeredPreAlert) return customer && <CustomerName name={customer.fullName} />;
+    return (
+      <Button
+        compact
+        variant="soft"
+        title={`Use ${offeredPreAlert.accountNumber}`}
+        style={styles.fieldButton}
+        onPress={() => fillAccountNumber(offeredPreAlert.accountNumber)}
+      />
+    );
   }
 
   return (
@@ -50,7 +65,7 @@ export function LabelFields({ form, trackingLookup = NO_MATCHES, onDiscard }) {
             <IconButton
               icon="close-circle"
               label="Clear this box"
-              style={styles.clear}
+              style={styles.fieldButton}
               onPress={onDiscard}
             />
           )
@@ -68,17 +83,22 @@ export function LabelFields({ form, trackingLookup = NO_MATCHES, onDiscard }) {
         control={control}
         name="accountNumber"
         label="Account number"
-        placeholder="Blank if the label has none"
+        placeholder="As on the label"
         hint={isError && 'We couldn’t look up this number. Check it against the label.'}
         inputMode="numeric"
         autoComplete="off"
-        suffix={customer && <CustomerName name={customer.fullName} />}
+        suffix={renderAccountSuffix()}
         {...getNextKeyProps(form, 'weightLb')}
       />
       {customer === null && isAccountEntered && (
         <UnknownAccountNotice preAlerts={preAlerts} receivedPackages={receivedPackages} />
       )}
-      <PreAlertMatches preAlerts={preAlerts} customer={customer} onUseAccount={fillAccountNumber} />
+      <PreAlertMatches
+        preAlerts={preAlerts}
+        customer={customer}
+        isOfferedInField={offeredPreAlert !== null}
+        onUseAccount={fillAccountNumber}
+      />
     </>
   );
 }
@@ -95,6 +115,6 @@ function CustomerName({ name }) {
 }
 
 const styles = StyleSheet.create({
-  clear: { marginRight: -spacing.md },
+  fieldButton: { marginRight: -10 },
   customer: { maxWidth: '60%' },
 });

@@ -1,22 +1,12 @@
 import { Image } from 'expo-image';
-import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/base/Button';
 import { IconButton } from '../../../components/base/IconButton';
-import { useFileChooser } from '../../../components/files/useFileChooser';
 import { Row } from '../../../components/layout/Row';
 import { radii, sizes } from '../../../styles/theme';
 
-/** Takes, retakes and removes the form's photo. */
-export function PhotoButton({ control }) {
-  const { field } = useController({ control, name: 'photo' });
-  const { takePhoto, chooserSheet } = useFileChooser({
-    title: 'Photo of the box',
-    photoOnly: true,
-    onChoose: field.onChange,
-  });
-  const photo = field.value;
-
+/** @param {ReturnType<typeof import('./useBoxPhoto').useBoxPhoto>} props */
+export function PhotoButton({ photo, isPending, takePhoto, removePhoto, chooserSheet }) {
   return (
     <Row gap="sm" style={styles.fill}>
       {photo && (
@@ -34,6 +24,7 @@ export function PhotoButton({ control }) {
         icon="camera-outline"
         title={photo ? 'Retake' : 'Take photo'}
         style={styles.fill}
+        loading={isPending}
         onPress={takePhoto}
       />
       {photo && (
@@ -41,7 +32,7 @@ export function PhotoButton({ control }) {
           icon="trash-outline"
           label="Remove photo"
           tone="neutral"
-          onPress={() => field.onChange(null)}
+          onPress={removePhoto}
         />
       )}
       {chooserSheet}

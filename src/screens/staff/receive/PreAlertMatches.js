@@ -11,9 +11,10 @@ const describeContents = ({ description, store }) =>
  * @param {object} props
  * @param {import('../../../services/schema').Package[]} props.preAlerts
  * @param {import('../../../services/schema').Customer | null} [props.customer] The owner of the entered account.
+ * @param {boolean} props.isOfferedInField The account field has the button of the only pre-alert.
  * @param {(accountNumber: string) => void} props.onUseAccount
  */
-export function PreAlertMatches({ preAlerts, customer, onUseAccount }) {
+export function PreAlertMatches({ preAlerts, customer, isOfferedInField, onUseAccount }) {
   const match = preAlerts.find(({ userId }) => userId === customer?.id);
   if (match) {
     return (
@@ -21,6 +22,16 @@ export function PreAlertMatches({ preAlerts, customer, onUseAccount }) {
         tone="success"
         icon="link-outline"
         message={`Matches a pre-alert: ${describeContents(match)}`}
+      />
+    );
+  }
+
+  if (isOfferedInField) {
+    const [preAlert] = preAlerts;
+    return (
+      <Banner
+        icon="link-outline"
+        message={`Pre-alerted by ${preAlert.customer.fullName}: ${describeContents(preAlert)}. Use the account if the label agrees.`}
       />
     );
   }
@@ -34,8 +45,7 @@ export function PreAlertMatches({ preAlerts, customer, onUseAccount }) {
       message={joinDetails(customer && 'Not the account above', describeContents(preAlert))}
       actions={[
         {
-          title: `Label says ${preAlert.accountNumber}`,
-          icon: 'checkmark',
+          title: `Use ${preAlert.accountNumber}`,
           onPress: () => onUseAccount(preAlert.accountNumber),
         },
       ]}

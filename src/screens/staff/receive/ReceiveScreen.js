@@ -1,11 +1,15 @@
 import { Button } from '../../../components/base/Button';
+import { Pill } from '../../../components/base/Pill';
+import { Header } from '../../../components/layout/Header';
 import { Row } from '../../../components/layout/Row';
 import { Screen } from '../../../components/layout/Screen';
+import { Scanner } from '../../../components/scanner/Scanner';
 import { MeasurementFields } from '../../../components/warehouse/MeasurementFields';
+import { useToday } from '../../../hooks/today';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { formatNumber } from '../../../utils/format';
 import { LabelFields } from './LabelFields';
 import { PhotoButton } from './PhotoButton';
-import { ReceiveHeader } from './ReceiveHeader';
 import { RecentReceipts } from './RecentReceipts';
 import { RouteButton } from './RouteButton';
 import { StrayScanNotice } from './StrayScanNotice';
@@ -14,7 +18,19 @@ import { useReceivingFlow } from './useReceivingFlow';
 export function ReceiveScreen() {
   const flow = useReceivingFlow();
   const isOnline = useIsOnline();
+  const { data: today } = useToday();
   const { form } = flow;
+
+  const header = (
+    <Header
+      title="Receive"
+      actions={
+        today && <Pill tone="onHeader" label={`${formatNumber(today.receivedTodayCount)} today`} />
+      }
+    >
+      <Scanner onScan={flow.handleScan} />
+    </Header>
+  );
 
   const footer = (
     <>
@@ -27,7 +43,7 @@ export function ReceiveScreen() {
       )}
       <Button
         title="Receive and scan next"
-        loading={flow.isPending}
+        loading={flow.isPending || flow.boxPhoto.isPending}
         disabledReason={!isOnline && 'Connect to receive packages.'}
         onPress={flow.receiveBox}
       />
@@ -35,12 +51,12 @@ export function ReceiveScreen() {
   );
 
   return (
-    <Screen header={<ReceiveHeader onScan={flow.handleScan} />} footer={footer}>
+    <Screen header={header} footer={footer}>
       <LabelFields form={form} trackingLookup={flow.lookup} onDiscard={flow.discardBox} />
       <MeasurementFields form={form} onSubmit={flow.receiveBox} />
       <Row wrap gap="sm">
         <RouteButton control={form.control} />
-        <PhotoButton control={form.control} />
+        <PhotoButton {...flow.boxPhoto} />
       </Row>
       <RecentReceipts receipts={flow.receipts} onRetryPhoto={flow.uploadPhoto} />
     </Screen>

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useConfirm } from '../../../components/overlay/ConfirmProvider';
 import { useReceiptLookup } from '../../../hooks/warehouse';
+import { useBoxPhoto } from './useBoxPhoto';
 import { hasBoxDetails, useReceiptForm } from './useReceiptForm';
 import { useRecentReceipts } from './useRecentReceipts';
 
@@ -24,6 +25,7 @@ export function useReceivingFlow() {
   const [strayBarcode, setStrayBarcode] = useState(null);
   const isCameraScanRef = useRef(false);
   const { form, submitForm, clearBox, isPending } = useReceiptForm(handleReceived);
+  const boxPhoto = useBoxPhoto(form.control);
   const trackingNumber = useWatch({ control: form.control, name: 'trackingNumber' });
   const { lookup } = useReceiptLookup('trackingNumber', trackingNumber);
 
@@ -51,6 +53,8 @@ export function useReceivingFlow() {
   }
 
   function receiveBox() {
+    // A photo that is still being encoded would otherwise be attached to the next box.
+    if (boxPhoto.isPending) return;
     setStrayBarcode(null);
     submitForm();
   }
@@ -63,6 +67,7 @@ export function useReceivingFlow() {
   return {
     form,
     lookup,
+    boxPhoto,
     isPending,
     receipts,
     strayBarcode,

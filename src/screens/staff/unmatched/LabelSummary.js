@@ -3,7 +3,7 @@ import { Pill } from '../../../components/base/Pill';
 import { Text } from '../../../components/base/Text';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
-import { formatDateTime, formatWeight, joinDetails } from '../../../utils/format';
+import { formatRecency, formatWeight, joinDetails } from '../../../utils/format';
 import { PackagePhoto } from '../packages/PackagePhoto';
 
 const PHOTO_SIZE = 84;
@@ -32,7 +32,7 @@ export function LabelSummary({ parcel }) {
           {joinDetails(
             parcel.courier,
             formatWeight(parcel.weightLb),
-            formatDateTime(parcel.receivedAt),
+            formatRecency(parcel.receivedAt),
           )}
         </Text>
         <Row>

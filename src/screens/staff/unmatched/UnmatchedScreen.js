@@ -13,7 +13,7 @@ export function UnmatchedScreen({ navigation }) {
   return (
     <Screen
       scroll={false}
-      header={<Header back title="Unmatched" subtitle="Received with no known owner" />}
+      header={<Header back title="Unmatched" subtitle="Boxes with no owner" />}
       updatedAt={packagesQuery.dataUpdatedAt}
     >
       <PagedList
