@@ -4,6 +4,7 @@ import { TextField } from '../form/TextField';
 export function TrackingNumberField(fieldProps) {
   return (
     <TextField
+      keepsLineBreaks
       name="trackingNumber"
       label="Tracking number"
       rules={{ required: 'Enter the tracking number.' }}

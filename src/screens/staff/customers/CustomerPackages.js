@@ -3,15 +3,11 @@ import { Banner } from '../../../components/base/Banner';
 import { SegmentedControl } from '../../../components/base/SegmentedControl';
 import { Section } from '../../../components/layout/Section';
 import { StaffPackageList } from '../../../components/packages/StaffPackageList';
+import { STATUS_GROUPS } from '../../../constants/statusGroups';
 import { usePackages } from '../../../hooks/packages';
 import { CustomerProfile } from './CustomerProfile';
 
-const STATUS_GROUP_OPTIONS = [
-  { value: 'all', label: 'All' },
-  { value: 'in_transit', label: 'In transit' },
-  { value: 'ready', label: 'Ready' },
-  { value: 'delivered', label: 'Delivered' },
-];
+const STATUS_GROUP_OPTIONS = Object.values(STATUS_GROUPS);
 
 /**
  * A customer's packages, in one list that scrolls with their profile.

@@ -9,6 +9,7 @@ import { useBranches } from '../../../hooks/branches';
 import { callPhone, composeEmail } from '../../../utils/contactLinks';
 import { copyText } from '../../../utils/copyText';
 import { formatDate, formatDateWithYear, formatPhone } from '../../../utils/format';
+import { formatTrn } from '../../../utils/formatTrn';
 
 /** @param {{ customer: import('../../../services/schema').User }} props */
 export function CustomerProfile({ customer }) {
@@ -42,7 +43,7 @@ export function CustomerProfile({ customer }) {
         <ListRow
           icon="id-card-outline"
           tone={trn ? 'violet' : 'warning'}
-          title={trn ? trn.replace(/(\d{3})(?=\d)/g, '$1-') : 'No TRN on file'}
+          title={trn ? formatTrn(trn) : 'No TRN on file'}
           subtitle={trn ? 'TRN' : 'Needed to clear dutiable goods'}
           action={
             trn !== '' && (

@@ -10,23 +10,26 @@ import { renderScreen } from '../../../testing/renderScreen';
 import { scanBarcode } from '../../../testing/scanBarcode';
 import { ReceiveScreen } from './ReceiveScreen';
 
+// The debounce timer would otherwise fire at an arbitrary point of a test.
+jest.mock('use-debounce', () => ({ useDebounce: (value) => [value] }));
+
 const TRACKING_NUMBER = '1Z999AA10123456784';
 const customer = buildCustomer();
 const parcel = buildPackage({ customer });
 
 async function renderScannedBox(matches) {
+  apiMock.onGet('/packages/receipt-lookup').reply(({ params }) => [
+    200,
+    {
+      customer: params.accountNumber === customer.accountNumber ? customer : null,
+      preAlerts: [],
+      receivedPackages: [],
+      ...matches,
+    },
+  ]);
   apiMock
-    .onGet('/packages/receipt-lookup')
-    .reply(({ params }) => [
-      200,
-      {
-        customer: params.accountNumber === customer.accountNumber ? customer : null,
-        preAlerts: [],
-        receivedPackages: [],
-        ...matches,
-      },
-    ]);
-  apiMock.onPost('/packages/receive').reply(201, parcel);
+    .onPost('/packages/receive')
+    .reply(() => [201, { ...parcel, id: `package-${getReceipts().length}` }]);
   const { platform } = await renderScreen(ReceiveScreen, { user: buildStaffUser() });
   await scanBarcode(platform, TRACKING_NUMBER);
   return platform;
