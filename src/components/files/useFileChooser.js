@@ -10,14 +10,14 @@ import { useFileSources } from './useFileSources';
  * @param {string} options.title The title of the sheet.
  * @param {(file: import('../../platform/types').PickedFile) => void} options.onChoose
  * @param {boolean} [options.photoOnly] Leaves out the PDF source.
- * @returns {{ chooseFile: () => void, takePhoto: () => void, chooserSheet: React.ReactNode }}
+ * @returns {{ chooseFile: () => void, takePhoto: () => void, isPicking: boolean, chooserSheet: React.ReactNode }}
  *   Render `chooserSheet` once. `chooseFile` opens it. `takePhoto` opens the camera, and the sheet
- *   only when the camera permission is denied.
+ *   only when the camera permission is denied. `isPicking` stays true until a photo is encoded.
  */
 export function useFileChooser({ title, onChoose, photoOnly }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const chooseFile = () => setIsSheetVisible(true);
-  const { sources, cameraNotice, takePhoto } = useFileSources({
+  const { sources, cameraNotice, isPicking, takePhoto } = useFileSources({
     onChoose,
     onError: showErrorToast,
     onCameraDenied: chooseFile,
@@ -33,5 +33,5 @@ export function useFileChooser({ title, onChoose, photoOnly }) {
       onClose={() => setIsSheetVisible(false)}
     />
   );
-  return { chooseFile, takePhoto, chooserSheet };
+  return { chooseFile, takePhoto, isPicking, chooserSheet };
 }
