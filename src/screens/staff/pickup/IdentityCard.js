@@ -6,6 +6,8 @@ import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { formatPhone, joinDetails } from '../../../utils/format';
 
+const MAX_TITLE_LENGTH = 24;
+
 /** The account holder's name, large enough to compare with an ID. */
 export function IdentityCard({ customer }) {
   return (
@@ -13,7 +15,11 @@ export function IdentityCard({ customer }) {
       <Row>
         <Avatar name={customer.fullName} size={56} />
         <Stack grow gap="none">
-          <Text role="heading" aria-level={2} variant="title">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant={customer.fullName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          >
             {customer.fullName}
           </Text>
           <Text color="textMuted">
