@@ -1,4 +1,5 @@
 import { useHome } from '../hooks/home';
+import { usePickupPackages } from '../hooks/packages';
 import { usePushRegistration } from '../hooks/push';
 import { MyAddressesScreen } from '../screens/customer/addresses/MyAddressesScreen';
 import { HomeScreen } from '../screens/customer/home/HomeScreen';
@@ -40,6 +41,8 @@ function CustomerTabs() {
   usePushRegistration();
   usePushHandlers();
   useLocalNotifications();
+  // Keeps the pickup pass in the offline cache before it is first opened.
+  usePickupPackages();
 
   const tabs = [
     { name: 'Home', component: HomeScreen, icon: 'home' },
