@@ -48,8 +48,8 @@ export function DataDeletionScreen() {
         <Banner
           tone="warning"
           icon="cube"
-          title="Collect your packages first"
-          message="We can’t delete your account while we have a package of yours."
+          title="Expecting a package?"
+          message="We can delete your account only after it’s delivered or collected."
         />
       )}
       <Section title="What happens">

@@ -34,7 +34,7 @@ export function DeletionBlockedScreen({ navigation, route }) {
         ListHeaderComponent={
           <AuthIntro
             icon="cube-outline"
-            title={`We still have ${formatCount(parcels.length, 'package')} of yours`}
+            title={`${formatCount(parcels.length, 'package')} still with us`}
           >
             We can’t delete your account yet. Ask again once everything below is delivered or
             collected.
