@@ -54,7 +54,7 @@ func detachOwner(tx *gorm.DB, pkg Package) error {
 
 func returnAsPreAlert(tx *gorm.DB, pkg Package) error {
 	documentCount, err := database.CountRows(tx.Model(&Document{}).Where("package_id = ?", pkg.ID))
-	if err != nil || (documentCount == 0 && pkg.CustomerFields.isEmpty()) {
+	if err != nil || (documentCount == 0 && !pkg.hasCustomerInput()) {
 		return err
 	}
 	preAlert, err := findOrCreatePreAlert(tx, pkg)
@@ -84,6 +84,6 @@ func findOrCreatePreAlert(tx *gorm.DB, pkg Package) (Package, error) {
 	return preAlert, err
 }
 
-func (f CustomerFields) isEmpty() bool {
-	return f.Store == "" && f.Description == "" && f.DeclaredValueUSD == nil && f.Note == "" && len(f.Tags) == 0
+func (f CustomerFields) hasCustomerInput() bool {
+	return f.Store != "" || f.Description != "" || f.DeclaredValueUSD != nil || f.Note != "" || len(f.Tags) > 0
 }
