@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getParcelStatusDisplay } from '../../constants/packageStatus';
 import { MODES, ORIGINS } from '../../constants/services';
 import { isSentToAddress } from '../../utils/parcelDestination';
@@ -7,6 +7,8 @@ import { Row } from '../layout/Row';
 import { RouteArc } from './RouteArc';
 
 const MAX_FONT_SCALE = 1.2;
+// The header does not scroll, so in a shorter window the content needs the arc's height.
+const MIN_HEIGHT_FOR_ARC = 600;
 
 const ARC_PROGRESS = {
   prealerted: 0,
@@ -39,12 +41,15 @@ function Endpoint({ name, detail, align }) {
  */
 export function RoutePicture({ parcel }) {
   const { status, mainStatus, origin, mode, branch, delivery } = parcel;
+  const { height } = useWindowDimensions();
   const { label, icon } = getParcelStatusDisplay(parcel);
   const outlineIcon = status === 'in_transit' ? MODES[mode].icon : icon;
 
   return (
     <View>
-      <RouteArc progress={ARC_PROGRESS[mainStatus]} icon={outlineIcon.replace('-outline', '')} />
+      {height >= MIN_HEIGHT_FOR_ARC && (
+        <RouteArc progress={ARC_PROGRESS[mainStatus]} icon={outlineIcon.replace('-outline', '')} />
+      )}
       <Row gap="xs">
         <Endpoint name={ORIGINS[origin].warehouse} detail={`${MODES[mode].label} freight`} />
         <Text

@@ -14,17 +14,21 @@ const omitPinned = (parcels) => parcels.filter((parcel) => !isPinned(parcel));
  * The pinned packages, then the others, newest first.
  * @param {object} props
  * @param {import('../../../services/packages').PackageFilter} props.filter
+ * @param {import('@tanstack/react-query').UseQueryResult} props.summaryQuery Refreshed with the
+ *   list. `notice` and `empty` wait for it, since their text depends on its counts.
  * @param {React.ReactNode} props.toolbar Shown first, in every state.
  * @param {React.ReactNode} props.notice Shown above the rows, if there are any.
  * @param {React.ReactNode} props.empty
  */
-export function PackageList({ filter, toolbar, notice, empty }) {
+export function PackageList({ filter, summaryQuery, toolbar, notice, empty }) {
   const navigation = useNavigation();
   const listRef = useRef(null);
   const { query, onViewableItemsChanged } = usePackageList(filter);
   const firstParcels = query.data?.pages[0].items ?? [];
   const pinnedParcels = firstParcels.filter(isPinned);
   const hasPinned = pinnedParcels.length > 0;
+  const isCounting = summaryQuery.isPending || summaryQuery.isPlaceholderData;
+  const refetch = () => Promise.all([query.refetch(), summaryQuery.refetch()]);
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -44,17 +48,17 @@ export function PackageList({ filter, toolbar, notice, empty }) {
   return (
     <PagedList
       ref={listRef}
-      query={query}
+      query={{ ...query, refetch }}
       buildRows={omitPinned}
       renderItem={renderItem}
       keyboardDismissMode="on-drag"
       onViewableItemsChanged={onViewableItemsChanged}
       skeleton={skeleton}
-      empty={!hasPinned && (query.isPlaceholderData ? skeleton : empty)}
+      empty={!hasPinned && (isCounting || query.isPlaceholderData ? skeleton : empty)}
       header={
         <>
           {toolbar}
-          {firstParcels.length > 0 && notice}
+          {firstParcels.length > 0 && !isCounting && notice}
           {hasPinned && <PinnedPackages parcels={pinnedParcels} onOpen={openPackage} />}
           {hasPinned && firstParcels.length > pinnedParcels.length && <GroupLabel title="Recent" />}
         </>

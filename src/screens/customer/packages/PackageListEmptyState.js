@@ -68,7 +68,7 @@ function NoSearchResults({ searchText, onClear }) {
     <EmptyState
       illustration="search"
       title="No matching packages"
-      message="If it hasn’t reached our warehouse yet, tell us it’s coming."
+      message="Just ordered it? Tell us it’s coming."
       actionLabel="Pre-alert this package"
       onAction={() => navigation.navigate('PreAlert', { trackingNumber })}
     >

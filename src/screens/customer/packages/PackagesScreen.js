@@ -22,7 +22,8 @@ function buildTabOptions(counts) {
 export function PackagesScreen({ navigation, route }) {
   const { filter, searchInputProps, updateFilter, clearFilter } = usePackageFilter(route.params);
   const { statusGroup, queue, ...criteria } = filter;
-  const { data: summary, dataUpdatedAt } = usePackageSummary(criteria);
+  const summaryQuery = usePackageSummary(criteria);
+  const { data: summary, dataUpdatedAt } = summaryQuery;
   // The summary has no `queue` parameter, so its counts do not describe a queue.
   const counts = queue ? undefined : summary?.counts;
   const isFiltered = [queue, ...Object.values(criteria)].some(Boolean);
@@ -57,6 +58,7 @@ export function PackagesScreen({ navigation, route }) {
     <Screen scroll={false} header={header} updatedAt={dataUpdatedAt}>
       <PackageList
         key={statusGroup}
+        summaryQuery={summaryQuery}
         filter={filter}
         toolbar={
           hasFilterChips && (

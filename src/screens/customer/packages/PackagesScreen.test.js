@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { apiMock } from '../../../testing/apiMock';
 import { buildCounts } from '../../../testing/builders/home';
 import { buildPackage } from '../../../testing/builders/package';
 import { fillFields, pressButton, pressControl } from '../../../testing/interactions';
@@ -6,6 +7,8 @@ import { getPageRequestParams, mockPackageList } from '../../../testing/packageL
 import { renderScreen } from '../../../testing/renderScreen';
 import { scanBarcode } from '../../../testing/scanBarcode';
 import { PackagesScreen } from './PackagesScreen';
+
+jest.useFakeTimers();
 
 const shoes = buildPackage();
 const airFryer = buildPackage({ id: 'package-2', description: 'Air fryer' });
@@ -38,6 +41,18 @@ test('lists the packages of the selected tab', async () => {
 
   expect(await screen.findByText('Air fryer')).toBeOnTheScreen();
   expect(screen.queryByText('Running shoes')).not.toBeOnTheScreen();
+});
+
+test('reloads the counts with the list after a failure', async () => {
+  apiMock.onGet('/packages').reply(429);
+  apiMock.onGet('/packages/summary').reply(429);
+  await renderScreen(PackagesScreen);
+  await screen.findByText('We couldn’t load this');
+  mockPackageList(() => [shoes]);
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('tab', { name: 'In transit 1' })).toBeOnTheScreen();
 });
 
 test('opens on the queue in the route', async () => {

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: sizes.target,
     marginTop: -spacing.xl,
-    marginBottom: -spacing.xl,
+    marginBottom: -20,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,7 +21,9 @@ export function PackageOverview({ parcel }) {
       <Row wrap align="flex-start">
         <Stat label="Weight" value={formatWeight(parcel.weightLb) || 'On arrival'} />
         <Stat label="Declared value" value={formatUsd(parcel.declaredValueUsd) || 'Not given'} />
-        <Stat label="Est. charge" value={formatJmd(parcel.estimatedChargeJmd) || 'Unavailable'} />
+        {!parcel.closedAt && (
+          <Stat label="Est. charge" value={formatJmd(parcel.estimatedChargeJmd) || 'Unavailable'} />
+        )}
       </Row>
       <Divider />
       <Row wrap gap="sm">
