@@ -15,7 +15,7 @@ export function CameraPermissionPrompt({ permission }) {
       <Text variant="secondary" color="onHeaderMuted" align="center" maxFontSizeMultiplier={1.4}>
         {canAskAgain
           ? 'Use the camera to scan, or type the number.'
-          : 'Camera access is off. Turn it on to scan, or type the number.'}
+          : 'Camera access is off. You can still type the number.'}
       </Text>
       <Button
         compact

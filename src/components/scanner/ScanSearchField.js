@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { SearchField } from '../base/SearchField';
 import { ScannerSheet } from './ScannerSheet';
 
@@ -6,9 +7,14 @@ import { ScannerSheet } from './ScannerSheet';
 export function ScanSearchField(fieldProps) {
   const [isScanning, setIsScanning] = useState(false);
 
+  function startScanning() {
+    Keyboard.dismiss();
+    setIsScanning(true);
+  }
+
   return (
     <>
-      <SearchField {...fieldProps} onScan={() => setIsScanning(true)} />
+      <SearchField {...fieldProps} onScan={startScanning} />
       <ScannerSheet
         visible={isScanning}
         onScan={fieldProps.onChangeText}

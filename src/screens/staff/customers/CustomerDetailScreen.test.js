@@ -8,20 +8,22 @@ import { pressButton } from '../../../testing/interactions';
 import { renderScreen } from '../../../testing/renderScreen';
 import { CustomerDetailScreen } from './CustomerDetailScreen';
 
-function renderCustomer(overrides) {
+async function renderCustomer(overrides) {
   apiMock.onGet('/customers/user-1').reply(200, buildUser(overrides));
   apiMock.onGet('/packages').reply(200, buildPage([buildPackage()]));
-  return renderScreen(CustomerDetailScreen, {
+  const result = await renderScreen(CustomerDetailScreen, {
     user: buildStaffUser(),
     params: { customerId: 'user-1' },
   });
+  await screen.findByText('Running shoes');
+  return result;
 }
 
 test('shows the TRN and the packages', async () => {
   await renderCustomer({ trn: '123456789' });
 
-  expect(await screen.findByText('123-456-789')).toBeOnTheScreen();
-  expect(await screen.findByText('Running shoes')).toBeOnTheScreen();
+  expect(screen.getByText('123-456-789')).toBeOnTheScreen();
+  expect(screen.getByText('Running shoes')).toBeOnTheScreen();
 });
 
 test('calls the customer', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/base/Button';
 import { Card } from '../../../components/base/Card';
 import { Divider } from '../../../components/base/Divider';
+import { IconText } from '../../../components/base/IconText';
 import { CustomerRow } from '../../../components/customers/CustomerRow';
 import { GroupLabel } from '../../../components/layout/GroupLabel';
 import { Row } from '../../../components/layout/Row';
@@ -65,6 +66,7 @@ function SuggestedOwners({ parcel }) {
             }
           />
         ))}
+        {!isOnline && <IconText icon="cloud-offline-outline">Connect to assign it.</IconText>}
       </View>
     </>
   );
