@@ -48,6 +48,21 @@ test('the session of a new customer survives a restart', async ({ openApp }) => 
   await expect(page.getByRole('heading', { name: 'Tamara Lindo' })).toBeVisible();
 });
 
+test('cached addresses open after a restart without a connection', async ({
+  openApp,
+  customer,
+}) => {
+  const page = await openApp(customer);
+  await cacheAddresses(page, customer.user);
+  await page.route(`${customer.apiUrl}/**`, (route) => route.abort('internetdisconnected'));
+
+  await page.reload();
+  await page.getByRole('tab', { name: 'Addresses' }).click();
+
+  const airAddress = page.getByRole('group', { name: 'Florida air address' });
+  await expect(airAddress).toContainText(customer.user.accountNumber);
+});
+
 test('signing out clears the session and the cached data', async ({ openApp, customer }) => {
   const page = await openApp(customer);
   await cacheAddresses(page, customer.user);

@@ -2,22 +2,14 @@ import { Card } from '../../../components/base/Card';
 import { IconText } from '../../../components/base/IconText';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
-import { Skeleton } from '../../../components/feedback/Skeleton';
-import { SkeletonBlock } from '../../../components/feedback/SkeletonBlock';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { Section } from '../../../components/layout/Section';
 import { SERVICES } from '../../../constants/services';
 import { useRateCards } from '../../../hooks/rates';
 import { RateTable } from './RateTable';
+import { RateTableSkeleton } from './RateTableSkeleton';
 import { ServiceGuideCard } from './ServiceGuideCard';
-
-const skeleton = (
-  <Skeleton>
-    <SkeletonBlock height={440} />
-    <SkeletonBlock height={150} />
-  </Skeleton>
-);
 
 function sortByService(rateCards) {
   return Object.keys(SERVICES).flatMap((mode) => rateCards.filter((card) => card.mode === mode));
@@ -31,7 +23,7 @@ export function RateSheetScreen() {
       onRefresh={query.refetch}
       updatedAt={query.dataUpdatedAt}
     >
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<RateTableSkeleton />}>
         {(rateCards) =>
           rateCards.length > 0 ? (
             <RateSheet rateCards={sortByService(rateCards)} />
