@@ -5,7 +5,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScanSearchField } from '../../../components/scanner/ScanSearchField';
 import { STATUS_GROUPS } from '../../../constants/statusGroups';
 import { usePrefetchStatusGroups } from '../../../hooks/packageList';
-import { usePackageSummary, usePickupPackages } from '../../../hooks/packages';
+import { usePackageSummary } from '../../../hooks/packages';
 import { OtherMatchesBanner } from './OtherMatchesBanner';
 import { PackageFilterChips } from './PackageFilterChips';
 import { PackageList } from './PackageList';
@@ -30,8 +30,6 @@ export function PackagesScreen({ navigation, route }) {
   const hasFilterChips = isFiltered || counts?.all !== 0;
   const showAllGroups = () => updateFilter({ statusGroup: 'all' });
   usePrefetchStatusGroups();
-  // Caches the pickup pass's packages, for a customer who is offline at the branch.
-  usePickupPackages();
 
   const header = (
     <Header
