@@ -1,9 +1,12 @@
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { getErrorMessage } from '../services/apiError';
 import { sendMessage } from '../services/support';
-import { getMessagesKey } from './support';
+import { getMessagesKey, useMessages } from './support';
 
 /** @import { OutgoingMessage } from '../services/support' */
+
+const getOutboxKey = (threadId) => ['support', 'outbox', threadId];
 
 function upsertMessage(messages, message) {
   const isSame = ({ clientId }) => clientId === message.clientId;
@@ -14,6 +17,19 @@ function upsertMessage(messages, message) {
 function addToFirstPage({ pages: [firstPage, ...otherPages], pageParams }, message) {
   const items = upsertMessage(firstPage.items, message);
   return { pages: [{ ...firstPage, items }, ...otherPages], pageParams };
+}
+
+// A request that timed out may have reached the server all the same.
+function useOutboxPruning(threadId) {
+  const queryClient = useQueryClient();
+  const pages = useMessages(threadId).data?.pages;
+
+  useEffect(() => {
+    const storedIds = new Set(pages?.flatMap((page) => page.items.map(({ clientId }) => clientId)));
+    queryClient.setQueryData(getOutboxKey(threadId), (outbox) =>
+      outbox?.filter(({ clientId }) => !storedIds.has(clientId)),
+    );
+  }, [pages, queryClient, threadId]);
 }
 
 /**
@@ -28,7 +44,7 @@ function addToFirstPage({ pages: [firstPage, ...otherPages], pageParams }, messa
  */
 export function useOutbox(threadId) {
   const queryClient = useQueryClient();
-  const outboxKey = ['support', 'outbox', threadId];
+  const outboxKey = getOutboxKey(threadId);
   const { data: messages } = useQuery({
     queryKey: outboxKey,
     queryFn: () => [],
@@ -37,6 +53,7 @@ export function useOutbox(threadId) {
     gcTime: Infinity,
     meta: { isPersisted: true },
   });
+  useOutboxPruning(threadId);
 
   const updateOutbox = (update) =>
     queryClient.setQueryData(outboxKey, (outbox = []) => update(outbox));

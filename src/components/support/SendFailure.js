@@ -29,7 +29,7 @@ export function SendFailure({ message, outbox }) {
         {message.errorMessage}
       </Text>
       <Row wrap gap="sm" justify="flex-end">
-        <Button compact variant="neutral" title="Delete" onPress={confirmRemoval} />
+        <Button compact variant="danger" title="Delete" onPress={confirmRemoval} />
         <Button
           compact
           variant="soft"

@@ -2,7 +2,7 @@ import { formatDayHeading } from '../../utils/formatDayHeading';
 
 const getTime = ({ at }) => Date.parse(at);
 
-// A request that timed out may have reached the server, whose copy then replaces the outbox's.
+// A message can be stored one render before it leaves the outbox.
 function mergeMessages(storedMessages, outboxMessages, ownRole) {
   const storedIds = new Set(storedMessages.map(({ clientId }) => clientId));
   const unsentMessages = outboxMessages

@@ -36,7 +36,7 @@ export function ChangePasswordScreen({ navigation }) {
         />
       }
     >
-      <AuthIntro icon="key-outline" title="Keep your account safe">
+      <AuthIntro icon="key-outline" title="Set a new password">
         You’ll stay signed in on this phone, and be signed out everywhere else.
       </AuthIntro>
       <CurrentPasswordField control={form.control} {...getNextKeyProps(form, 'newPassword')} />

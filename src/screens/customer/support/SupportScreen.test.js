@@ -44,6 +44,20 @@ test('retries a failed message under the same client id', async () => {
   expect(screen.getAllByText('Hello')).toHaveLength(1);
 });
 
+test('clears the failure of a message that reached the server before the timeout', async () => {
+  const page = buildPage([]);
+  apiMock.onPost(MESSAGES_PATH).reply(({ data }) => {
+    page.items.push(buildMessage({ clientId: data.get('clientId') }));
+    return [504];
+  });
+  await renderThread({ page });
+
+  await sendText('Where is my barrel?');
+
+  expect(await screen.findByText(/Seen$/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 test('deletes a failed message after asking', async () => {
   apiMock.onPost(MESSAGES_PATH).timeout();
   await renderThread();
