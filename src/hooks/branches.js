@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { listBranches } from '../services/branches';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { listAllBranches, listBranches, saveBranch } from '../services/branches';
 
 /** The branches that are open for pickup. */
 export function useBranches() {
@@ -7,5 +7,22 @@ export function useBranches() {
     queryKey: ['branches'],
     queryFn: listBranches,
     meta: { resources: ['branch'], isPersisted: true },
+  });
+}
+
+/** The active and the inactive branches. */
+export function useAllBranches() {
+  return useQuery({
+    queryKey: ['allBranches'],
+    queryFn: listAllBranches,
+    meta: { resources: ['branch'] },
+  });
+}
+
+export function useSaveBranch() {
+  return useMutation({
+    mutationFn: saveBranch,
+    // Deactivation moves customers and packages to the replacement branch.
+    meta: { changedResources: ['branch', 'user', 'package'] },
   });
 }

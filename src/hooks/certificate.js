@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { getCertificate } from '../services/certificate';
+import { getCertificate, uploadCertificate } from '../services/certificate';
+import { useUploadMutation } from './useUploadMutation';
 
 /** `data` is null when there is no certificate. */
 export function useCertificate() {
@@ -7,5 +8,12 @@ export function useCertificate() {
     queryKey: ['certificate'],
     queryFn: getCertificate,
     meta: { resources: ['certificate'] },
+  });
+}
+
+export function useUploadCertificate() {
+  return useUploadMutation({
+    mutationFn: uploadCertificate,
+    meta: { changedResources: ['certificate'] },
   });
 }

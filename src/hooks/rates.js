@@ -1,5 +1,12 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { getEstimate, listRateCards } from '../services/rates';
+import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  getEstimate,
+  getSampleEstimate,
+  listRateCards,
+  listRateHistory,
+  saveRateCard,
+} from '../services/rates';
+import { usePagedQuery } from './usePagedQuery';
 
 /** The rate cards in force today. */
 export function useRateCards() {
@@ -20,5 +27,31 @@ export function useEstimate(params) {
     queryFn: params ? () => getEstimate(params) : skipToken,
     placeholderData: params ? keepPreviousData : undefined,
     meta: { resources: ['rateCard'] },
+  });
+}
+
+/** @param {import('../services/schema').RateMode} mode */
+export function useRateHistory(mode) {
+  return usePagedQuery({
+    queryKey: ['rateHistory', mode],
+    fetchPage: (cursor) => listRateHistory(mode, cursor),
+    meta: { resources: ['rateCard'] },
+  });
+}
+
+export function useSaveRateCard() {
+  return useMutation({
+    mutationFn: saveRateCard,
+    // Packages carry an estimate from their rate card.
+    meta: { changedResources: ['rateCard', 'package'] },
+  });
+}
+
+/** @param {import('../services/schema').RateCardInput | null} card Null sends no request. */
+export function useSampleEstimate(card) {
+  return useQuery({
+    queryKey: ['sampleEstimate', card],
+    queryFn: card ? () => getSampleEstimate(card) : skipToken,
+    placeholderData: card ? keepPreviousData : undefined,
   });
 }

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { listWarehouseAddresses } from '../services/warehouseAddresses';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { listWarehouseAddresses, saveWarehouseAddress } from '../services/warehouseAddresses';
 
 export function useWarehouseAddresses() {
   return useQuery({
@@ -7,5 +7,12 @@ export function useWarehouseAddresses() {
     queryFn: listWarehouseAddresses,
     // The lines contain the user's name.
     meta: { resources: ['warehouseAddress', 'user'], isPersisted: true },
+  });
+}
+
+export function useSaveWarehouseAddress() {
+  return useMutation({
+    mutationFn: saveWarehouseAddress,
+    meta: { changedResources: ['warehouseAddress'] },
   });
 }

@@ -1,4 +1,5 @@
 import { apiClient } from './apiClient';
+import { uploadFile } from './upload';
 
 /** @import { Certificate } from './schema' */
 
@@ -10,4 +11,13 @@ export async function getCertificate() {
     if (error.status === 404) return null;
     throw error;
   }
+}
+
+/**
+ * @param {{ file: import('../platform/types').PickedFile, validUntil: string }} certificate
+ * @param {import('./upload').UploadOptions} uploadOptions
+ * @returns {Promise<Certificate>}
+ */
+export function uploadCertificate(certificate, uploadOptions) {
+  return uploadFile('/certificate', certificate, uploadOptions);
 }

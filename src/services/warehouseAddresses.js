@@ -1,6 +1,6 @@
 import { apiClient } from './apiClient';
 
-/** @import { WarehouseAddress } from './schema' */
+/** @import { WarehouseAddress, WarehouseAddressInput } from './schema' */
 
 /**
  * @returns {Promise<WarehouseAddress[]>} For a customer, the addresses that are set up, with the
@@ -9,4 +9,12 @@ import { apiClient } from './apiClient';
 export async function listWarehouseAddresses() {
   const { items } = await apiClient.get('/warehouse-addresses');
   return items;
+}
+
+/**
+ * @param {WarehouseAddressInput & { id: WarehouseAddress['id'] }} address
+ * @returns {Promise<WarehouseAddress>}
+ */
+export function saveWarehouseAddress({ id, ...fields }) {
+  return apiClient.put(`/warehouse-addresses/${id}`, fields);
 }
