@@ -8,16 +8,16 @@ import { HeaderButton } from '../../../components/layout/HeaderButton';
 import { Row } from '../../../components/layout/Row';
 import { Screen } from '../../../components/layout/Screen';
 import { ScanSearchField } from '../../../components/scanner/ScanSearchField';
+import { STAFF_ROLES } from '../../../constants/roles';
 import { useSession } from '../../../context/SessionContext';
 import { useToday } from '../../../hooks/today';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { formatLongDate } from '../../../utils/format';
+import { SetupChecklist } from '../../admin/SetupChecklist';
 import { FollowUps } from './FollowUps';
 import { SearchResults } from './SearchResults';
 import { WorkQueues } from './WorkQueues';
 import { WorkQueuesSkeleton } from './WorkQueuesSkeleton';
-
-const ROLE_LABELS = { staff: 'Staff', admin: 'Admin' };
 
 export function TodayScreen({ navigation }) {
   const { user } = useSession();
@@ -31,7 +31,7 @@ export function TodayScreen({ navigation }) {
       eyebrow={formatLongDate(todayQuery.data?.date)}
       actions={
         <>
-          <Pill tone="onHeader" label={ROLE_LABELS[user.role]} />
+          <Pill tone="onHeader" label={STAFF_ROLES[user.role].label} />
           <HeaderButton icon="menu" label="Menu" onPress={() => navigation.navigate('StaffMenu')} />
         </>
       }
@@ -54,6 +54,7 @@ export function TodayScreen({ navigation }) {
       updatedAt={todayQuery.dataUpdatedAt}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <SetupChecklist />
       <QueryView query={todayQuery} skeleton={<WorkQueuesSkeleton />}>
         {(today) => <WorkQueues today={today} />}
       </QueryView>
