@@ -2,7 +2,15 @@ import { getFileRequest } from './apiClient';
 import { ApiError } from './apiError';
 
 const DOWNLOAD_FAILED_MESSAGE = 'The file didn’t download. Check your connection and try again.';
-const EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png' };
+
+export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+const EXTENSIONS = {
+  'application/pdf': 'pdf',
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  [XLSX_MIME_TYPE]: 'xlsx',
+};
 
 /**
  * A file on the server, which is also the params of the `FileViewer` route.

@@ -1,4 +1,4 @@
-import { apiClient } from './apiClient';
+import { changeStatuses } from './batches';
 import { listPackages } from './packages';
 
 const PAGE_SIZE = 100;
@@ -27,5 +27,5 @@ export async function listAllPackages(filter) {
  * @returns {Promise<import('./schema').BatchResult>}
  */
 export function collectPackages(pickup) {
-  return apiClient.post('/packages/batch-status', { ...pickup, status: 'delivered' });
+  return changeStatuses({ ...pickup, status: 'delivered' });
 }

@@ -8,9 +8,11 @@ import { PackageCard } from './PackageCard';
 /**
  * A PagedList of packages with their owners. A card opens its package or, with `selection`, is a
  * checkbox. Other props go to the PagedList.
- * @param {{ selection?: import('../../hooks/usePackageSelection').PackageSelection }} props
+ * @param {object} props
+ * @param {import('../../hooks/usePackageSelection').PackageSelection} [props.selection]
+ * @param {(parcel: object) => React.ReactNode} [props.renderAction] The `action` of a PackageCard.
  */
-export function StaffPackageList({ selection, ...listProps }) {
+export function StaffPackageList({ selection, renderAction, ...listProps }) {
   const navigation = useNavigation();
   const openPackage = useCallback(
     ({ id }) => navigation.navigate('StaffPackageDetail', { packageId: id }),
@@ -22,6 +24,7 @@ export function StaffPackageList({ selection, ...listProps }) {
       parcel={item}
       subtitle={`${formatOwner(item)}\n${item.trackingNumber}`}
       selected={selection?.selectedIds.includes(item.id)}
+      action={renderAction?.(item)}
       onPress={selection?.togglePackage ?? openPackage}
     />
   );

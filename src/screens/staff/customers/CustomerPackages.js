@@ -4,7 +4,7 @@ import { SegmentedControl } from '../../../components/base/SegmentedControl';
 import { Section } from '../../../components/layout/Section';
 import { StaffPackageList } from '../../../components/packages/StaffPackageList';
 import { STATUS_GROUPS } from '../../../constants/statusGroups';
-import { usePackages } from '../../../hooks/packages';
+import { useStaffPackageList } from '../../../hooks/staffPackages';
 import { CustomerProfile } from './CustomerProfile';
 
 const STATUS_GROUP_OPTIONS = Object.values(STATUS_GROUPS);
@@ -15,11 +15,11 @@ const STATUS_GROUP_OPTIONS = Object.values(STATUS_GROUPS);
  */
 export function CustomerPackages({ customer }) {
   const [statusGroup, setStatusGroup] = useState('all');
-  const packagesQuery = usePackages({ userId: customer.id, statusGroup });
+  const listProps = useStaffPackageList({ userId: customer.id, statusGroup });
 
   return (
     <StaffPackageList
-      query={packagesQuery}
+      {...listProps}
       header={
         <>
           <CustomerProfile customer={customer} />

@@ -7,7 +7,8 @@ import { Screen } from '../../../components/layout/Screen';
 import { StaffPackageList } from '../../../components/packages/StaffPackageList';
 import { Scanner } from '../../../components/scanner/Scanner';
 import { ScanSearchField } from '../../../components/scanner/ScanSearchField';
-import { usePackages } from '../../../hooks/packages';
+import { useBatchListener } from '../../../hooks/batches';
+import { useStaffPackageList } from '../../../hooks/staffPackages';
 import { usePackageSelection } from '../../../hooks/usePackageSelection';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { formatNumber } from '../../../utils/format';
@@ -21,21 +22,27 @@ import { useScanToSelect } from './useScanToSelect';
  * @param {string} props.title
  * @param {boolean} [props.back]
  * @param {import('../../../services/packages').PackageFilter} [props.baseFilter] Always applies.
+ * @param {'browsing' | 'selecting' | 'scanning'} [props.initialMode]
  */
-export function PackageBrowser({ title, back = false, baseFilter = {} }) {
+export function PackageBrowser({ title, back = false, baseFilter = {}, initialMode = 'browsing' }) {
   const { searchText, inputProps } = useSearchText();
   const [filter, setFilter] = useState({});
-  const [mode, setMode] = useState('browsing');
+  const [mode, setMode] = useState(initialMode);
   const selection = usePackageSelection();
   const selectByBarcode = useScanToSelect(selection, baseFilter);
-  const packagesQuery = usePackages({ ...filter, q: searchText, ...baseFilter });
+  const listProps = useStaffPackageList({ ...filter, q: searchText, ...baseFilter });
   const isSelecting = mode !== 'browsing';
   const isFiltered = searchText !== '' || Object.values(filter).some(Boolean);
 
-  function toggleSelecting() {
+  function stopSelecting() {
     selection.clearSelection();
-    setMode(isSelecting ? 'browsing' : 'selecting');
+    setMode('browsing');
   }
+
+  // A batch of other packages, sent from another screen, leaves this selection alone.
+  useBatchListener(({ packageIds }) => {
+    if (packageIds?.join() === selection.selectedIds.join()) stopSelecting();
+  });
 
   function clearFilters() {
     setFilter({});
@@ -51,7 +58,7 @@ export function PackageBrowser({ title, back = false, baseFilter = {} }) {
           compact
           variant="onHeader"
           title={isSelecting ? 'Cancel' : 'Select'}
-          onPress={toggleSelecting}
+          onPress={isSelecting ? stopSelecting : () => setMode('selecting')}
         />
       }
     >
@@ -66,16 +73,21 @@ export function PackageBrowser({ title, back = false, baseFilter = {} }) {
   const footer = isSelecting && (
     <SelectionActions
       selection={selection}
-      query={packagesQuery}
+      query={listProps.query}
       isScanning={mode === 'scanning'}
       onToggleScanning={() => setMode(mode === 'scanning' ? 'selecting' : 'scanning')}
     />
   );
 
   return (
-    <Screen scroll={false} header={header} footer={footer} updatedAt={packagesQuery.dataUpdatedAt}>
+    <Screen
+      scroll={false}
+      header={header}
+      footer={footer}
+      updatedAt={listProps.query.dataUpdatedAt}
+    >
       <StaffPackageList
-        query={packagesQuery}
+        {...listProps}
         selection={isSelecting ? selection : undefined}
         header={
           <StaffPackageFilters filter={filter} baseFilter={baseFilter} onChange={setFilter} />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/base/Button';
 import { Row } from '../../../components/layout/Row';
 import { formatCount } from '../../../utils/format';
+import { SelectAllButton } from './SelectAllButton';
 
 /**
  * The footer of a package list while packages are being selected.
@@ -14,8 +15,7 @@ import { formatCount } from '../../../utils/format';
  */
 export function SelectionActions({ selection, query, isScanning, onToggleScanning }) {
   const navigation = useNavigation();
-  const { selectedIds, selectPackages } = selection;
-  const loadedPackages = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const { selectedIds } = selection;
   const hasSelection = selectedIds.length > 0;
 
   return (
@@ -29,15 +29,7 @@ export function SelectionActions({ selection, query, isScanning, onToggleScannin
           style={styles.action}
           onPress={onToggleScanning}
         />
-        {loadedPackages.length > 0 && (
-          <Button
-            compact
-            variant="neutral"
-            title={query.hasNextPage ? `Select first ${loadedPackages.length}` : 'Select all'}
-            style={styles.action}
-            onPress={() => selectPackages(loadedPackages)}
-          />
-        )}
+        <SelectAllButton selection={selection} query={query} style={styles.action} />
       </Row>
       <Button
         title={

@@ -2,5 +2,6 @@ import { PackageBrowser } from './PackageBrowser';
 
 /** The packages of one queue, such as those on hold. */
 export function StaffPackageListScreen({ route }) {
-  return <PackageBrowser back title={route.params.title} baseFilter={route.params.filter} />;
+  const { title, filter, initialMode } = route.params;
+  return <PackageBrowser back title={title} baseFilter={filter} initialMode={initialMode} />;
 }

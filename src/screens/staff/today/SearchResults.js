@@ -8,7 +8,7 @@ import { QueryView } from '../../../components/feedback/QueryView';
 import { GroupLabel } from '../../../components/layout/GroupLabel';
 import { StaffPackageList } from '../../../components/packages/StaffPackageList';
 import { useCustomers } from '../../../hooks/customers';
-import { usePackages } from '../../../hooks/packages';
+import { useStaffPackageList } from '../../../hooks/staffPackages';
 
 const COLLAPSED_CUSTOMER_COUNT = 3;
 
@@ -18,9 +18,9 @@ const COLLAPSED_CUSTOMER_COUNT = 3;
  */
 export function SearchResults({ searchText, onClear }) {
   const customersQuery = useCustomers(searchText);
-  const packagesQuery = usePackages({ q: searchText });
+  const listProps = useStaffPackageList({ q: searchText });
   const customers = customersQuery.data?.pages.flatMap((page) => page.items) ?? [];
-  const hasPackages = packagesQuery.data?.pages[0].items.length > 0;
+  const hasPackages = listProps.query.data?.pages[0].items.length > 0;
 
   const noResults = (
     <EmptyState
@@ -34,7 +34,7 @@ export function SearchResults({ searchText, onClear }) {
 
   return (
     <StaffPackageList
-      query={packagesQuery}
+      {...listProps}
       header={
         <>
           {customers.length > 0 && (

@@ -14,6 +14,7 @@ import { useToday } from '../../../hooks/today';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { formatLongDate } from '../../../utils/format';
 import { SetupChecklist } from '../../admin/SetupChecklist';
+import { OpenManifestsSection } from '../manifests/OpenManifestsSection';
 import { FollowUps } from './FollowUps';
 import { SearchResults } from './SearchResults';
 import { WorkQueues } from './WorkQueues';
@@ -76,7 +77,12 @@ export function TodayScreen({ navigation }) {
           onPress={() => navigation.navigate('BranchPickup')}
         />
       </Row>
-      {todayQuery.data && <FollowUps today={todayQuery.data} />}
+      {todayQuery.data && (
+        <>
+          <FollowUps today={todayQuery.data} />
+          <OpenManifestsSection />
+        </>
+      )}
     </Screen>
   );
 }

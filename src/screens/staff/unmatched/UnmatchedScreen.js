@@ -2,22 +2,22 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
-import { usePackages } from '../../../hooks/packages';
+import { useStaffPackageList } from '../../../hooks/staffPackages';
 import { UnmatchedCard } from './UnmatchedCard';
 
 const renderPackage = ({ item }) => <UnmatchedCard parcel={item} />;
 
 export function UnmatchedScreen({ navigation }) {
-  const packagesQuery = usePackages({ queue: 'unmatched' });
+  const listProps = useStaffPackageList({ queue: 'unmatched' });
 
   return (
     <Screen
       scroll={false}
       header={<Header back title="Unmatched" subtitle="Boxes with no owner" />}
-      updatedAt={packagesQuery.dataUpdatedAt}
+      updatedAt={listProps.query.dataUpdatedAt}
     >
       <PagedList
-        query={packagesQuery}
+        {...listProps}
         renderItem={renderPackage}
         empty={
           <EmptyState
