@@ -20,6 +20,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+      // Without a GPU, Chromium emulates one, which is slower than software compositing.
+      args: ['--disable-gpu'],
     },
   },
   webServer: webServers,

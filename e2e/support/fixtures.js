@@ -17,16 +17,18 @@ export const test = baseTest.extend({
   customer: async ({}, provide) => provide(await registerCustomer()),
 
   /**
-   * `openApp(account, options)` loads the app and returns its page; `createAppPage` documents the
-   * arguments. An uncaught error in any such page fails the test.
+   * `openApp(account, options, beforeLoad)` loads the app and returns its page. `createAppPage`
+   * documents the first two arguments; the optional `beforeLoad` receives the blank page. An uncaught
+   * error in any such page fails the test.
    */
   openApp: async ({ browser }, provide) => {
     const pages = [];
     const pageErrors = [];
-    await provide(async (account, options) => {
+    await provide(async (account, options, beforeLoad) => {
       const page = await createAppPage(browser, account, options);
       pages.push(page);
       page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
+      await beforeLoad?.(page);
       await page.goto('/');
       return page;
     });

@@ -54,7 +54,7 @@ const servers = [
     url: serverUrls.inbox,
   },
   {
-    command: `npx expo export --platform web --output-dir dist dev && npx expo serve dev/dist --port ${ports.preview}`,
+    command: `npx expo export --platform web --output-dir dist dev && node dev/scripts/servePreview.js ${ports.preview}`,
     url: serverUrls.preview,
   },
 ];
