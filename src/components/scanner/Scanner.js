@@ -24,8 +24,9 @@ function useDefaultHeight() {
  * @param {object} props
  * @param {(barcode: string) => void} props.onScan Called once each time a barcode comes into view.
  * @param {number} [props.height] By default it shrinks when the screen is short of space.
+ * @param {boolean} [props.isPaused] Releases the camera, for example while the system camera is open.
  */
-export function Scanner({ onScan, height }) {
+export function Scanner({ onScan, height, isPaused = false }) {
   const styles = useStyles();
   const { BarcodeView, useCameraPermission } = usePlatform();
   const permission = useCameraPermission();
@@ -49,7 +50,7 @@ export function Scanner({ onScan, height }) {
 
   return (
     <View style={[styles.viewfinder, { height: height ?? defaultHeight }]}>
-      {isFocused && isAppActive && (
+      {isFocused && isAppActive && !isPaused && (
         <BarcodeView isTorchOn={isTorchOn} style={StyleSheet.absoluteFill} onScan={handleScan} />
       )}
       <View style={styles.frame} />

@@ -49,6 +49,12 @@ test('turns the torch on', async () => {
   expect(queryCamera(platform).props.isTorchOn).toBe(true);
 });
 
+test('releases the camera while it is paused', async () => {
+  const { platform } = await renderScreen(() => <Scanner isPaused onScan={jest.fn()} />);
+
+  expect(queryCamera(platform)).toBeNull();
+});
+
 test('releases the camera in the background', async () => {
   const { platform } = await renderScanner();
 

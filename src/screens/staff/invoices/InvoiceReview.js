@@ -26,7 +26,7 @@ const MAX_DECLARED_VALUE_USD = 10_000_000;
  * A whole screen that approves or rejects one invoice. Key it by the invoice's id.
  * @param {object} props
  * @param {Package} props.parcel A snapshot, whose invoice is the one shown and reviewed.
- * @param {string} [props.subtitle]
+ * @param {string} props.subtitle
  * @param {(parcel: Package) => void} props.onReplace Shows the upload that replaced this invoice.
  * @param {() => void} props.onFinished
  * @param {() => void} [props.onSkip]

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { formatOwner } from '../../../components/customers/formatOwner';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { QueryView } from '../../../components/feedback/QueryView';
@@ -82,6 +83,7 @@ function PackageReview({ packageId }) {
       <InvoiceReview
         key={parcel.invoice.id}
         parcel={parcel}
+        subtitle={formatOwner(parcel)}
         onReplace={setParcel}
         onFinished={closeScreen}
       />

@@ -17,7 +17,7 @@ export function LabelComparison({ parcel: { photoUrl } }) {
           title="Matched by pre-alert only"
           message={
             photoUrl
-              ? 'Compare the label photo with the name and store on the invoice.'
+              ? 'Check that the label photo and the invoice agree.'
               : 'There is no label photo. Check that the invoice belongs to this box.'
           }
         />

@@ -70,7 +70,7 @@ export function AddPackagesButton({ manifest, style }) {
       <Button
         title="Add packages"
         loading={addition.isPending}
-        disabled={!isOnline}
+        disabledReason={!isOnline && 'Connect to make changes.'}
         style={style}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -61,7 +61,7 @@ function ManifestActions({ manifest }) {
   const { id: manifestId, packageCount, hasDeparted } = manifest;
 
   return (
-    <Row wrap gap="sm">
+    <Row wrap gap="sm" align="flex-start">
       {packageCount === 0 ? (
         <DeleteManifestButton manifest={manifest} />
       ) : (

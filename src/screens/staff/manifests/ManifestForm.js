@@ -63,6 +63,7 @@ export function ManifestForm({ manifest }) {
         control={control}
         name="reference"
         label="Reference"
+        placeholder="For example, AIR-0423"
         hint="The air waybill, the bill of lading or your own number."
         autoCapitalize="characters"
         autoComplete="off"

@@ -11,6 +11,7 @@ import { getRouteLabel } from '../../../constants/services';
 import { useAddManifestPackages, useManifest } from '../../../hooks/manifests';
 import { useStaffPackageList } from '../../../hooks/staffPackages';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { usePackageSelection } from '../../../hooks/usePackageSelection';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { getErrorMessage } from '../../../services/apiError';
@@ -47,8 +48,10 @@ function WaitingPackages({ manifest }) {
   const selection = usePackageSelection();
   const addition = useAddManifestPackages(manifest.id);
   const selectedCount = selection.selectedIds.length;
+  const allowLeave = useLeaveGuard(selectedCount > 0);
 
   function handleResult({ updatedIds, failures }) {
+    allowLeave();
     if (updatedIds.length > 0)
       showSuccessToast(`${formatCount(updatedIds.length, 'package')} added`);
     if (failures.length === 0) navigation.goBack();

@@ -28,7 +28,7 @@ export function ReceiveScreen() {
         today && <Pill tone="onHeader" label={`${formatNumber(today.receivedTodayCount)} today`} />
       }
     >
-      <Scanner onScan={flow.handleScan} />
+      <Scanner isPaused={flow.boxPhoto.isPending} onScan={flow.handleScan} />
     </Header>
   );
 
