@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { launchOptions } from './e2e/support/launchOptions';
 import { serverUrls, webServers } from './e2e/support/servers';
 
 export default defineConfig({
@@ -18,11 +18,7 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-      // Without a GPU, Chromium emulates one, which is slower than software compositing.
-      args: ['--disable-gpu'],
-    },
+    launchOptions,
   },
   webServer: webServers,
 });
