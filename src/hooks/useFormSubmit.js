@@ -51,13 +51,14 @@ function showError(form, error) {
   const names = [...new Set([...Object.keys(values), ...Object.keys(messages)])].filter(
     (name) => name in messages,
   );
-  const isFormField = (name) => get(values, name) !== undefined;
+  // The form also holds values whose field is not rendered, and has no public test for that.
+  const isRendered = (name) => get(form.control._fields, name)?._f?.mount;
 
-  names.filter(isFormField).forEach((name, index) => {
+  names.filter(isRendered).forEach((name, index) => {
     form.setError(name, { type: 'server', message: messages[name] }, { shouldFocus: index === 0 });
   });
 
-  const otherName = names.find((name) => !isFormField(name));
+  const otherName = names.find((name) => !isRendered(name));
   if (otherName) showErrorToast(messages[otherName]);
   if (names.length === 0) showErrorToast(getErrorMessage(error));
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { act } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import { useController, useForm } from 'react-hook-form';
 import { ApiError } from '../services/apiError';
 import { renderQueryHook } from '../testing/renderQueryHook';
@@ -8,7 +8,7 @@ import { useFormSubmit } from './useFormSubmit';
 
 jest.mock('../utils/toast');
 
-const values = { email: 'keisha@example.com', phone: '555' };
+const values = { email: 'keisha@example.com', phone: '555', companyName: '' };
 
 function renderForm(mutationFn, options) {
   return renderQueryHook(() => {
@@ -16,6 +16,7 @@ function renderForm(mutationFn, options) {
     return {
       email: useController({ control: form.control, name: 'email' }),
       phone: useController({ control: form.control, name: 'phone' }),
+      control: form.control,
       errors: form.formState.errors,
       submit: useFormSubmit(form, useMutation({ mutationFn }), options),
     };
@@ -67,7 +68,7 @@ test('puts a field message beside its field and not in a toast', async () => {
 test('focuses the first refused field in form order', async () => {
   const form = renderForm(rejectWith({ fields: { phone: 'Invalid.', email: 'Invalid.' } }));
   const focusedNames = [];
-  for (const name of Object.keys(values)) {
+  for (const name of ['email', 'phone']) {
     form.current[name].field.ref({ focus: () => focusedNames.push(name) });
   }
 
@@ -79,6 +80,7 @@ test('focuses the first refused field in form order', async () => {
 test.each([
   ['a general refusal', rejectWith(), 'Refused.'],
   ['a field that the form lacks', rejectWith({ fields: { file: 'Not a PDF.' } }), 'Not a PDF.'],
+  ['a value without a field', rejectWith({ fields: { companyName: 'Too long.' } }), 'Too long.'],
   ['a technical error', () => JSON.parse('{'), 'Something went wrong. Please try again.'],
 ])('shows a toast for %s', async (_name, mutationFn, expectedMessage) => {
   const form = renderForm(mutationFn);
@@ -96,4 +98,13 @@ test("calls the handler of an error's code instead of showing a toast", async ()
 
   expect(errorHandlers.duplicate).toHaveBeenCalledTimes(1);
   expect(showErrorToast).not.toHaveBeenCalled();
+});
+
+test('shows a toast for a field that is no longer rendered', async () => {
+  const form = renderForm(rejectWith({ fields: { companyName: 'Too long.' } }));
+  renderHook(() => useController({ control: form.current.control, name: 'companyName' })).unmount();
+
+  await act(form.current.submit);
+
+  expect(showErrorToast.mock.calls).toEqual([['Too long.']]);
 });
