@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { apiClient } from './apiClient';
 
 const LIVE_RESOURCES = [
@@ -51,12 +52,24 @@ export function openSocket({ token, onChange, onRevoked }) {
     failureCount += 1;
   }
 
-  connect();
-  return () => {
+  function disconnect() {
     clearTimeout(reconnectTimer);
-    batch.cancel();
     Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
     socket.close();
+  }
+
+  connect();
+  // The client never writes, so it cannot detect a connection that was lost in the background.
+  const unsubscribeFromFocus = focusManager.subscribe((isForeground) => {
+    if (!isForeground) return;
+    disconnect();
+    connect();
+  });
+
+  return () => {
+    unsubscribeFromFocus();
+    batch.cancel();
+    disconnect();
   };
 }
 

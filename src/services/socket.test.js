@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { FakeWebSocket } from '../testing/FakeWebSocket';
 import { setApiUrl } from './apiClient';
 import { openSocket } from './socket';
@@ -74,6 +75,23 @@ test('does not reconnect after it is closed', () => {
 
   FakeWebSocket.latest.emitClose(1000);
   jest.runAllTimers();
+
+  expect(FakeWebSocket.instances).toHaveLength(1);
+});
+
+test('replaces the socket when the app returns to the foreground', () => {
+  focusManager.setFocused(false);
+
+  focusManager.setFocused(true);
+
+  expect(FakeWebSocket.instances.map(({ close }) => close.mock.calls.length)).toEqual([1, 0]);
+});
+
+test('stays closed when the app returns to the foreground', () => {
+  focusManager.setFocused(false);
+  closeSocket();
+
+  focusManager.setFocused(true);
 
   expect(FakeWebSocket.instances).toHaveLength(1);
 });
