@@ -59,13 +59,13 @@ export function Header({ title, eyebrow, subtitle, back = false, actions, childr
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+const useStyles = createStyles(({ spacing, radii, sizes }) => ({
+  // With unequal corner radii, iOS would draw a background colour over the gradient.
   header: {
     gap: spacing.md,
     padding: spacing.lg,
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
-    backgroundColor: colors.brandDeep,
   },
   bar: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
