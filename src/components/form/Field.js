@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { IconText } from '../base/IconText';
 import { Text } from '../base/Text';
 
@@ -17,6 +18,13 @@ import { Text } from '../base/Text';
  * @param {{ label?: string, hint?: string, error?: string, style?: object }} props
  */
 export function Field({ label, hint, error, style, children }) {
+  // iOS ignores `aria-live`.
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true });
+    }
+  }, [error]);
+
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && <Text variant="secondaryBold">{label}</Text>}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../styles/theme';
 import { Text } from '../base/Text';
 import { TextInput } from '../base/TextInput';
@@ -19,11 +19,12 @@ function renderAffix(affix) {
   );
 }
 
-function getLineBreakProps(text = '') {
+// A phone treats `rows` as a maximum, and scrolls the other lines out of view.
+function getLineBreakProps(text, fontScale) {
   return {
     multiline: true,
     blurOnSubmit: true,
-    rows: text.length > MAX_LINE_LENGTH || text.includes('\n') ? 2 : 1,
+    rows: text.length * fontScale > MAX_LINE_LENGTH || text.includes('\n') ? 2 : 1,
     style: styles.padded,
   };
 }
@@ -54,6 +55,7 @@ export function TextField({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name, rules });
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const error = hideError ? undefined : fieldState.error?.message;
 
@@ -75,7 +77,7 @@ export function TextField({
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          {...(keepsLineBreaks && getLineBreakProps(value))}
+          {...(keepsLineBreaks && getLineBreakProps(value ?? '', fontScale))}
           {...inputProps}
         />
         {renderAffix(suffix)}
