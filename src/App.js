@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -12,7 +13,7 @@ SplashScreen.preventAutoHideAsync();
 
 /** @param {{ platform: import('./platform/types').Platform }} props */
 export function App({ platform }) {
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
 
   useEffect(() => subscribeToDeviceState(), []);
 

@@ -33,6 +33,7 @@ export function Sheet({ visible, title, onClose, ...panelProps }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
       >
         <SheetPanel title={title} onClose={onClose} {...panelProps} />
