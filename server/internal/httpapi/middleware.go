@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"net/http"
 	"runtime/debug"
 	"time"
 
@@ -46,6 +47,8 @@ func limitRequestDuration(c *gin.Context) {
 	if isMultipart(c) {
 		timeout = UploadTimeout
 	}
+	// The context does not bound reading the body. The call fails only without a real connection.
+	_ = http.NewResponseController(c.Writer).SetReadDeadline(time.Now().Add(timeout))
 	ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
 	defer cancel()
 	c.Request = c.Request.WithContext(ctx)

@@ -69,10 +69,10 @@ func NewRouter(services Services, trustedProxies []string, limits RateLimitConfi
 	}
 	router.Use(
 		logRequests(logger),
+		limitRequestDuration,
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPathsRegexs([]string{uncompressedPathPattern})),
 		gin.CustomRecoveryWithWriter(nil, abortAfterPanic),
 		setSecurityHeaders,
-		limitRequestDuration,
 		removeTemporaryFiles,
 	)
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, errNotFound) })
