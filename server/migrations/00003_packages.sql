@@ -38,6 +38,7 @@ CREATE TABLE packages (
     invoice_status        text NOT NULL
         CHECK (invoice_status IN ('missing', 'submitted', 'approved', 'rejected')),
     invoice_reject_reason text NOT NULL,
+    invoice_submitted_at  timestamptz,
     invoice_approved_at   timestamptz,
     matched_by_pre_alert  boolean NOT NULL,
     photo_file_name       text NOT NULL,
@@ -89,6 +90,10 @@ CREATE INDEX packages_manifest ON packages (manifest_id, id) WHERE manifest_id I
 CREATE INDEX packages_manifest_in_transit ON packages (manifest_id)
     WHERE status_group = 'in_transit';
 CREATE INDEX packages_unmatched ON packages (id) WHERE user_id IS NULL AND is_open;
+CREATE INDEX packages_awaiting_review ON packages (invoice_submitted_at, id)
+    WHERE invoice_status = 'submitted' AND closed_at IS NULL;
+CREATE INDEX packages_waiting_for_manifest ON packages (origin, mode, id)
+    WHERE status = 'received_warehouse' AND manifest_id IS NULL;
 CREATE INDEX packages_invoice_status ON packages (invoice_status, id)
     WHERE invoice_status <> 'approved';
 CREATE INDEX packages_tracking_number_search ON packages USING gin (tracking_number gin_trgm_ops);

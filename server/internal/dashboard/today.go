@@ -34,9 +34,8 @@ const todaySQL = `
 		(SELECT count(*) FROM delivery_requests WHERE ` + delivery.OverdueSQL + `) AS delivery_overdue_count,
 		(SELECT count(*) FROM users WHERE deletion_requested_at IS NOT NULL) AS deletion_request_count
 	FROM (
-		SELECT count(*) AS invoice_review_count, min(uploaded_at) AS oldest_invoice_at
-		FROM packages JOIN documents ON package_id = packages.id AND kind = 'invoice'
-		WHERE ` + parcel.AwaitingReviewSQL + `
+		SELECT count(*) AS invoice_review_count, min(invoice_submitted_at) AS oldest_invoice_at
+		FROM packages WHERE ` + parcel.AwaitingReviewSQL + `
 	) AS invoices, (
 		SELECT count(*) AS unmatched_count,
 			count(*) FILTER (WHERE EXISTS (` + parcel.SuggestedOwnerIDsSQL + `)) AS unmatched_with_suggestion_count

@@ -31,6 +31,7 @@ const (
 type InvoiceState struct {
 	InvoiceStatus       InvoiceStatus `json:"invoiceStatus"`
 	InvoiceRejectReason string        `json:"invoiceRejectReason"`
+	InvoiceSubmittedAt  *time.Time    `json:"-"`
 	InvoiceApprovedAt   *time.Time    `json:"-"`
 }
 
@@ -53,8 +54,10 @@ var (
 )
 
 var oldestInvoiceFirst = database.SortKey[View]{
-	Columns:   []string{"invoices.id"},
-	GetValues: func(view View) []string { return []string{view.Documents[view.getInvoiceIndex()].ID.String()} },
+	Columns: []string{"invoice_submitted_at", "packages.id"},
+	GetValues: func(view View) []string {
+		return []string{view.InvoiceSubmittedAt.Format(time.RFC3339Nano), view.ID.String()}
+	},
 }
 
 // UploadInvoice replaces the package's invoice with a new one that awaits review.
@@ -62,7 +65,7 @@ func (s *Service) UploadInvoice(
 	ctx context.Context, actor account.User, packageID uuid.UUID, upload filestore.Upload, input InvoiceInput,
 ) (Document, error) {
 	return s.attachDocument(ctx, actor, packageID, KindInvoice, upload, func(tx *gorm.DB, pkg *Package) (string, error) {
-		pkg.InvoiceState = InvoiceState{InvoiceStatus: InvoiceSubmitted}
+		pkg.InvoiceState = InvoiceState{InvoiceStatus: InvoiceSubmitted, InvoiceSubmittedAt: new(tx.NowFunc())}
 		pkg.Description = cmp.Or(input.Description, pkg.Description)
 		pkg.DeclaredValueUSD = cmp.Or(input.DeclaredValueUSD, pkg.DeclaredValueUSD)
 		return deleteInvoice(tx, packageID)
@@ -71,9 +74,7 @@ func (s *Service) UploadInvoice(
 
 // ListAwaitingReview returns the packages whose invoice is submitted, oldest invoice first.
 func (s *Service) ListAwaitingReview(ctx context.Context, staff account.User, request database.PageRequest) (database.Page[View], error) {
-	query := queryViews(s.DB.WithContext(ctx), staff).
-		Joins("JOIN documents AS invoices ON invoices.package_id = packages.id AND invoices.kind = 'invoice'").
-		Where(AwaitingReviewSQL)
+	query := queryViews(s.DB.WithContext(ctx), staff).Where(AwaitingReviewSQL)
 	return findViewPage(query, staff, oldestInvoiceFirst, request)
 }
 
@@ -104,10 +105,10 @@ func (s *Service) ReviewInvoice(ctx context.Context, staff account.User, invoice
 
 func applyDecision(tx *gorm.DB, pkg *Package, input ReviewInput) error {
 	if input.Decision == InvoiceRejected {
-		pkg.InvoiceState = InvoiceState{InvoiceStatus: InvoiceRejected, InvoiceRejectReason: input.Reason}
+		pkg.InvoiceStatus, pkg.InvoiceRejectReason = InvoiceRejected, input.Reason
 		return notification.Enqueue(tx, buildInvoiceNotification(pkg, input.Reason))
 	}
-	pkg.InvoiceState = InvoiceState{InvoiceStatus: InvoiceApproved, InvoiceApprovedAt: new(tx.NowFunc())}
+	pkg.InvoiceStatus, pkg.InvoiceApprovedAt = InvoiceApproved, new(tx.NowFunc())
 	pkg.DeclaredValueUSD = cmp.Or(input.DeclaredValueUSD, pkg.DeclaredValueUSD)
 	return nil
 }
@@ -115,7 +116,7 @@ func applyDecision(tx *gorm.DB, pkg *Package, input ReviewInput) error {
 // withoutApproval returns the state in which an approved invoice awaits review again.
 func (s InvoiceState) withoutApproval() InvoiceState {
 	if s.InvoiceStatus == InvoiceApproved {
-		return InvoiceState{InvoiceStatus: InvoiceSubmitted}
+		s.InvoiceStatus, s.InvoiceApprovedAt = InvoiceSubmitted, nil
 	}
 	return s
 }

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -178,6 +179,7 @@ func TestReviewQueuePagesOldestInvoiceFirst(t *testing.T) {
 	first, second, third := server.ReceivePackage(customer), server.ReceivePackage(customer), server.ReceivePackage(customer)
 	server.UploadApprovedInvoice(server.ReceivePackage(customer).ID)
 	for _, packageID := range getIDs(first, third, second, first) {
+		server.Clock.AdvanceTime(time.Minute)
 		customer.UploadInvoice(packageID)
 	}
 

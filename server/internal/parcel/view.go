@@ -67,7 +67,7 @@ func (v *View) deriveFields(viewer account.User) {
 	for index := range v.Documents {
 		v.Documents[index].setFileURL()
 	}
-	if index := v.getInvoiceIndex(); index >= 0 {
+	if index := slices.IndexFunc(v.Documents, func(document Document) bool { return document.Kind == KindInvoice }); index >= 0 {
 		v.Invoice = new(v.Documents[index])
 		v.Documents = slices.Delete(v.Documents, index, index+1)
 	}
@@ -82,11 +82,6 @@ func (v *View) deriveFields(viewer account.User) {
 	}
 	v.AcceptsUploads = v.checkUploadsOpen() == nil
 	v.ReadyWindow = v.calculateReadyWindow()
-}
-
-// getInvoiceIndex finds the invoice among the loaded Documents, before deriveFields separates it.
-func (v *View) getInvoiceIndex() int {
-	return slices.IndexFunc(v.Documents, func(document Document) bool { return document.Kind == KindInvoice })
 }
 
 func (v *View) calculateEstimate() *pricing.Estimate {
