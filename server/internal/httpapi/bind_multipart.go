@@ -7,6 +7,8 @@ import (
 	"io/fs"
 	"mime/multipart"
 	"net/http"
+	"net/url"
+	"strings"
 
 	"github.com/gin-gonic/gin"
 	"github.com/gin-gonic/gin/binding"
@@ -88,8 +90,18 @@ func openUpload(ctx context.Context, part *multipart.FileHeader) (*filestore.Upl
 	}
 	context.AfterFunc(ctx, func() { _ = file.Close() })
 	upload := &filestore.Upload{SizeBytes: part.Size, Content: file}
-	if userinput.IsStorable(part.Filename) {
-		upload.Name = lo.Substring(part.Filename, 0, maxUploadNameLength)
+	if name := decodeFileName(part.Filename); userinput.IsStorable(name) {
+		upload.Name = lo.Substring(name, 0, maxUploadNameLength)
 	}
 	return upload, nil
+}
+
+// decodeFileName reverses the percent-encoding that React Native applies. A name that it cannot
+// have encoded, such as "50% off.pdf" or one that decodes to a path, is returned unchanged.
+func decodeFileName(name string) string {
+	decoded, err := url.PathUnescape(name)
+	if err != nil || strings.Contains(decoded, "/") {
+		return name
+	}
+	return decoded
 }
