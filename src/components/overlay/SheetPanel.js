@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../styles/createStyles';
 import { IconButton } from '../base/IconButton';
 import { Text } from '../base/Text';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const SLIDE_DISTANCE = 96;
 
@@ -12,6 +13,7 @@ const SLIDE_DISTANCE = 96;
 export function SheetPanel({ title, subtitle, footer, onClose, onDismissed, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollProps = useFocusedInputScroll();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
@@ -47,6 +49,7 @@ export function SheetPanel({ title, subtitle, footer, onClose, onDismissed, chil
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
+        {...scrollProps}
       >
         {children}
       </ScrollView>
