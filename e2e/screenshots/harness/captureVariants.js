@@ -2,6 +2,7 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { IPHONE_INSETS } from '../../support/app';
+import { setColorScheme } from './browserOverrides';
 import { waitForPdfFrames, waitForStableLayout } from './readiness';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
@@ -37,7 +38,7 @@ export async function captureVariants(page, fileName) {
   for (const { name, colorScheme, viewport, insets, isAudited } of variants) {
     await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     await waitForStableLayout(page);
     await waitForPdfFrames(page);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name, `${fileName}.png`) });

@@ -1,4 +1,6 @@
+import { IPHONE_INSETS } from '../../support/app';
 import { test } from '../../support/fixtures';
+import { disableTimeouts, recordMediaQueries } from './browserOverrides';
 import { captureVariants } from './captureVariants';
 import { interceptRequests, trackRequests } from './network';
 import { waitForContent } from './readiness';
@@ -35,7 +37,7 @@ import { waitForContent } from './readiness';
  */
 export function createSceneDefiner(defaultOptions) {
   return (name, runSteps, sceneOptions) => {
-    const options = { ...defaultOptions, ...sceneOptions };
+    const options = { insets: IPHONE_INSETS, ...defaultOptions, ...sceneOptions };
     const { getAccount, hold, fail, empty, missing, patch, offline, ...appOptions } = options;
 
     test(name, async ({ openApp, demoCustomer, staff, admin }) => {
@@ -43,6 +45,8 @@ export function createSceneDefiner(defaultOptions) {
       const account = await getAccount({ demoCustomer, staff, admin });
       const page = await openApp(account, appOptions, async (blankPage) => {
         waitForResponses = trackRequests(blankPage, hold);
+        await disableTimeouts(blankPage);
+        await recordMediaQueries(blankPage);
         await interceptRequests(blankPage, { hold, fail, empty, missing, patch });
       });
       const waitUntilReady = () =>
