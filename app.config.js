@@ -1,3 +1,4 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('./package.json');
 const { parseApiUrl } = require('./src/platform/apiUrl');
 
@@ -10,6 +11,17 @@ const cameraPermission =
 const photosPermission = 'Swallowtail uses the photos you choose as invoices and attachments.';
 const locationWhenInUsePermission =
   'Swallowtail uses your location to pin a delivery address, so our driver can find you.';
+
+// A Bluetooth barcode scanner changes the `navigation` configuration whenever it connects or
+// sleeps. By default Android then restarts the activity, which discards the open form.
+function withHardwareScanners(expoConfig) {
+  return withAndroidManifest(expoConfig, (manifestConfig) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults);
+    const changes = new Set(activity.$['android:configChanges'].split('|')).add('navigation');
+    activity.$['android:configChanges'] = [...changes].join('|');
+    return manifestConfig;
+  });
+}
 
 const config = {
   name: 'Swallowtail',
@@ -63,6 +75,7 @@ const config = {
     ],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    withHardwareScanners,
   ],
 };
 
