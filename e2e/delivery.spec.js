@@ -60,7 +60,7 @@ test('an address saves without a pin when location is denied', async ({ openApp,
   await pressButton(page, 'Add address');
 
   await pressButton(page, 'Pin my location');
-  await expect(page.getByText("doesn't have access to your location")).toBeVisible();
+  await expect(page.getByText('doesn’t have access to your location')).toBeVisible();
   await fillAddress(page);
   await pressButton(page, 'Save address');
 

@@ -5,8 +5,8 @@ import { assertGranted, PlatformError } from './PlatformError';
 
 const PHOTO_OPTIONS = { mediaTypes: ['images'] };
 const PDF_TYPE = 'application/pdf';
-const CAMERA_DENIED_MESSAGE = "Swallowtail doesn't have access to your camera.";
-const UNREADABLE_IMAGE_MESSAGE = "We couldn't read that picture. Choose another one.";
+const CAMERA_DENIED_MESSAGE = 'Swallowtail doesn’t have access to your camera.';
+const UNREADABLE_IMAGE_MESSAGE = 'We couldn’t read that picture. Choose another one.';
 
 /**
  * @param {object} device

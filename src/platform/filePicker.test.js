@@ -91,6 +91,6 @@ test('an image that cannot be decoded rejects with a message for the user', asyn
 
   await expect(filePicker.pickPhoto()).rejects.toMatchObject({
     code: 'unreadable_image',
-    message: "We couldn't read that picture. Choose another one.",
+    message: 'We couldn’t read that picture. Choose another one.',
   });
 });

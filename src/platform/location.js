@@ -6,9 +6,9 @@ import {
 import { assertGranted, PlatformError } from './PlatformError';
 
 const POSITION_TIMEOUT_MS = 15_000;
-const DENIED_MESSAGE = "Swallowtail doesn't have access to your location.";
+const DENIED_MESSAGE = 'Swallowtail doesn’t have access to your location.';
 const TIMEOUT_MESSAGE = 'Finding your location took too long.';
-const UNAVAILABLE_MESSAGE = "We couldn't find your location. Check that location is turned on.";
+const UNAVAILABLE_MESSAGE = 'We couldn’t find your location. Check that location is turned on.';
 
 /** @type {import('./types').Location} */
 export const location = {

@@ -15,9 +15,9 @@ function parseDigits(digits) {
 }
 
 function describeError(digits) {
-  if (/^[-−]/.test(digits)) return 'This can’t be negative';
-  if (/^\d[\d., ]*$/.test(digits)) return 'Check the commas, points and spaces';
-  return 'Enter a number in digits, like 12.5';
+  if (/^[-−]/.test(digits)) return 'This can’t be negative.';
+  if (/^\d[\d., ]*$/.test(digits)) return 'Check the commas, points and spaces.';
+  return 'Enter a number in digits, like 12.5.';
 }
 
 /**
@@ -29,7 +29,7 @@ function describeError(digits) {
 export function parseNumber(text) {
   const normalized = (text ?? '').normalize('NFKC').trim().toUpperCase();
   if (normalized === '') return { value: null };
-  if (normalized.length > MAX_LENGTH) return { value: null, error: 'That number is too long' };
+  if (normalized.length > MAX_LENGTH) return { value: null, error: 'That number is too long.' };
 
   const [, prefix = '', digits, suffix = ''] = normalized.match(AFFIXES);
   const value = parseDigits(digits);

@@ -48,7 +48,7 @@ function InvoiceSummary({ parcel }) {
           <DocumentRow document={invoice} />
         ) : (
           <Text variant="secondary" color="textMuted">
-            Customs needs the shop’s invoice or receipt.
+            Customs needs the store’s invoice or receipt.
           </Text>
         )}
         {invoiceStatus === 'rejected' && (

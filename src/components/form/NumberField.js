@@ -6,10 +6,10 @@ function validateNumber(text, { allowZero, max, prefix }) {
   const { value, currency, error } = parseNumber(text);
   if (error) return error;
   if (currency && currency !== prefix) {
-    return prefix ? `Enter this amount in ${prefix}` : 'Enter the number without a currency';
+    return prefix ? `Enter this amount in ${prefix}.` : 'Enter the number without a currency.';
   }
-  if (value === 0 && !allowZero) return 'Enter a number greater than 0';
-  if (value > max) return `Enter ${formatNumber(max)} or less`;
+  if (value === 0 && !allowZero) return 'Enter a number greater than 0.';
+  if (value > max) return `Enter ${formatNumber(max)} or less.`;
   return true;
 }
 

@@ -17,10 +17,10 @@ function ValueForm(fieldProps) {
 }
 
 test.each([
-  ['0', 'Enter a number greater than 0'],
-  ['1,000.01', 'Enter 1,000 or less'],
-  ['J$500', 'Enter this amount in US$'],
-  ['-4', 'This can’t be negative'],
+  ['0', 'Enter a number greater than 0.'],
+  ['1,000.01', 'Enter 1,000 or less.'],
+  ['J$500', 'Enter this amount in US$.'],
+  ['-4', 'This can’t be negative.'],
 ])('keeps the text %j and shows %j', async (text, message) => {
   await renderAsync(<ValueForm />);
 

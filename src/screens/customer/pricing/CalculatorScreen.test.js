@@ -72,8 +72,8 @@ test('keeps the previous total while the next one loads', async () => {
 });
 
 test.each([
-  [{ Weight: '1001' }, 'Enter 1,000 or less'],
-  [{ Value: '0' }, 'Enter a number greater than 0'],
+  [{ Weight: '1001' }, 'Enter 1,000 or less.'],
+  [{ Value: '0' }, 'Enter a number greater than 0.'],
 ])('replaces the total with an error for %j', async (textByLabel, expectedError) => {
   await renderScreen(CalculatorScreen);
   await calculateEstimate({ Weight: '3' });
@@ -87,7 +87,7 @@ test.each([
 test('ignores an invalid weight after a switch to sea', async () => {
   await renderScreen(CalculatorScreen);
   fillFields({ Weight: '5000' });
-  await screen.findByText('Enter 1,000 or less');
+  await screen.findByText('Enter 1,000 or less.');
   await pressControl('tab', 'Sea USA');
 
   await calculateEstimate({ Size: '12' });
