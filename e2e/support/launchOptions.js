@@ -17,7 +17,5 @@ export const launchOptions = {
     `--disable-features=${DISABLED_FEATURES.join(',')}`,
     // Without a GPU, Chromium emulates one, which is slower than software compositing.
     '--disable-gpu',
-    // Hinting rounds glyph widths, so text would wrap where it does not on a phone.
-    '--font-render-hinting=none',
   ],
 };

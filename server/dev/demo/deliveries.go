@@ -21,6 +21,10 @@ var addressByOwner = map[string]delivery.AddressDetails{
 	tanya:   {Label: "Home", Line1: "Example District", Town: "Anchovy", Parish: "St. James", Directions: "Yellow house opposite the basic school."},
 }
 
+var officeAddress = delivery.AddressDetails{
+	Label: "Office", Line1: "5 Example Boulevard", Town: "New Kingston", Parish: "St. Andrew", Directions: "Reception, third floor.",
+}
+
 type booking struct {
 	owner         string
 	descriptions  []string
@@ -52,6 +56,7 @@ func (s *seeder) scheduleDeliveries() {
 			addressIDByOwner[owner] = lo.Must(s.Deliveries.CreateAddress(s.ctx, s.customerByName[owner].ID, details)).ID
 		}
 	})
+	s.schedule(20*day, func() { lo.Must(s.Deliveries.CreateAddress(s.ctx, s.customerByName[keisha].ID, officeAddress)) })
 	for _, booking := range bookings {
 		var requestID uuid.UUID
 		bookingAge := max(0, time.Duration(1-booking.daysFromToday)*day)

@@ -19,6 +19,7 @@ import { Touchable } from './Touchable';
  * @param {React.ReactNode} [props.action] A control of its own, on the right.
  * @param {boolean} [props.disabled]
  * @param {() => void} [props.onPress]
+ * @param {boolean} [props.compact] Less padding, for a ListCard without dividers.
  */
 export function ListRow({
   title,
@@ -26,6 +27,7 @@ export function ListRow({
   icon,
   tone,
   destructive = false,
+  compact = false,
   leading,
   value,
   trailing,
@@ -37,7 +39,10 @@ export function ListRow({
   const chevron = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />;
   return (
     <View style={styles.row}>
-      <Container style={[styles.content, disabled && styles.disabled]} {...containerProps}>
+      <Container
+        style={[styles.content, compact && styles.compact, disabled && styles.disabled]}
+        {...containerProps}
+      >
         {leading ?? (icon && <IconTile icon={icon} tone={destructive ? 'danger' : tone} />)}
         <View style={styles.text}>
           <Text variant="label" color={destructive ? 'danger' : 'text'}>
@@ -71,6 +76,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
+  compact: { paddingVertical: spacing.xs },
   text: { flex: 1 },
   value: { maxWidth: '35%' },
   disabled: { opacity: 0.55 },

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createStyles } from '../../styles/createStyles';
+import { useEasedValue } from '../../styles/useEasedValue';
 
 /**
  * `progress` runs from 0 to 1; `label` is the accessible name.
@@ -8,6 +10,8 @@ import { createStyles } from '../../styles/createStyles';
 export function ProgressBar({ progress, label }) {
   const styles = useStyles();
   const percent = Math.round(progress * 100);
+  const fillPercent = useEasedValue(percent);
+  const widthStyle = useAnimatedStyle(() => ({ width: `${fillPercent.get()}%` }));
   return (
     <View
       accessible
@@ -18,7 +22,7 @@ export function ProgressBar({ progress, label }) {
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <Animated.View style={[styles.fill, widthStyle]} />
     </View>
   );
 }

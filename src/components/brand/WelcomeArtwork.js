@@ -6,8 +6,10 @@ import { Card } from '../base/Card';
 import { Icon } from '../base/Icon';
 import { IconTile } from '../base/IconTile';
 import { Text } from '../base/Text';
+import { ScaleIn } from '../feedback/ScaleIn';
 
 const RING_RADII = [70, 120, 170];
+const CARD_DELAY_MS = 120;
 const RINGS_SIZE = 344;
 const ORIGINS = [
   { label: 'USA', icon: 'airplane', style: { top: 14 } },
@@ -22,12 +24,12 @@ export function WelcomeArtwork() {
     <View aria-hidden style={styles.artwork}>
       <View style={styles.origins}>
         {ORIGINS.map(({ label, icon, style }) => (
-          <View key={label} style={[styles.origin, style]}>
+          <ScaleIn key={label} style={[styles.origin, style]}>
             <Icon name={icon} color="accent" />
             <Text variant="label" color="onHeader" allowFontScaling={false}>
               {label}
             </Text>
-          </View>
+          </ScaleIn>
         ))}
       </View>
       <View style={styles.routes}>
@@ -61,17 +63,19 @@ export function WelcomeArtwork() {
           />
         </Svg>
       </View>
-      <Card style={styles.card}>
-        <IconTile icon="checkmark-circle" />
-        <View>
-          <Text variant="label" allowFontScaling={false}>
-            Ready for pickup
-          </Text>
-          <Text variant="secondary" color="textMuted" allowFontScaling={false}>
-            Half Way Tree, Kingston
-          </Text>
-        </View>
-      </Card>
+      <ScaleIn initialScale={0.85} delayMs={CARD_DELAY_MS}>
+        <Card style={styles.card}>
+          <IconTile icon="checkmark-circle" />
+          <View>
+            <Text variant="label" allowFontScaling={false}>
+              Ready for pickup
+            </Text>
+            <Text variant="secondary" color="textMuted" allowFontScaling={false}>
+              Half Way Tree, Kingston
+            </Text>
+          </View>
+        </Card>
+      </ScaleIn>
     </View>
   );
 }

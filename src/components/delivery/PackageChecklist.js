@@ -6,6 +6,7 @@ import { Icon } from '../base/Icon';
 import { ListCard } from '../base/ListCard';
 import { ListRow } from '../base/ListRow';
 import { SelectableRow } from '../base/SelectableRow';
+import { Field } from '../form/Field';
 import { Section } from '../layout/Section';
 import { Sheet } from '../overlay/Sheet';
 import { SearchablePackages } from './SearchablePackages';
@@ -21,7 +22,7 @@ const PREVIEW_ROW_COUNT = 3;
  * @param {(parcel: object) => string} props.formatSubtitle
  */
 export function PackageChecklist({ control, packages, formatSubtitle }) {
-  const { field } = useController({ control, name: 'packageIds' });
+  const { field, fieldState } = useController({ control, name: 'packageIds' });
   const selectedIds = useSelectedPackageIds(control, packages);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isAllSelected = selectedIds.length === packages.length;
@@ -51,17 +52,19 @@ export function PackageChecklist({ control, packages, formatSubtitle }) {
       actionLabel={packages.length > 1 && (isAllSelected ? 'Clear all' : 'Select all')}
       onAction={() => field.onChange(isAllSelected ? [] : packages.map(({ id }) => id))}
     >
-      <ListCard>
-        {(isTruncated ? packages.slice(0, PREVIEW_ROW_COUNT) : packages).map(renderRow)}
-        {isTruncated && (
-          <ListRow
-            leading={<Icon name="albums-outline" size={24} color="primary" />}
-            title={`See all ${formatCount(packages.length, 'package')}`}
-            subtitle={summary}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
-      </ListCard>
+      <Field error={fieldState.error?.message}>
+        <ListCard>
+          {(isTruncated ? packages.slice(0, PREVIEW_ROW_COUNT) : packages).map(renderRow)}
+          {isTruncated && (
+            <ListRow
+              leading={<Icon name="albums-outline" size={24} color="primary" />}
+              title={`See all ${formatCount(packages.length, 'package')}`}
+              subtitle={summary}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          )}
+        </ListCard>
+      </Field>
       <Sheet
         visible={isSheetOpen}
         title="Choose packages"

@@ -1,6 +1,6 @@
 import { Card } from '../base/Card';
 import { Row } from '../layout/Row';
-import { Stack } from '../layout/Stack';
+import { RowSkeleton } from './RowSkeleton';
 import { Skeleton } from './Skeleton';
 import { SkeletonBlock } from './SkeletonBlock';
 
@@ -13,13 +13,7 @@ export function CardListSkeleton({ count = 4, detailed = false }) {
     <Skeleton>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
-          <Row>
-            <SkeletonBlock width={44} height={44} />
-            <Stack grow gap="sm">
-              <SkeletonBlock width="50%" height={14} />
-              <SkeletonBlock width="78%" />
-            </Stack>
-          </Row>
+          <RowSkeleton />
           {detailed && (
             <>
               <SkeletonBlock height={4} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
+import { useBreakpoints } from '../../styles/useBreakpoints';
 import { Button } from '../base/Button';
 import { Text } from '../base/Text';
 import { Illustration } from './Illustration';
@@ -22,8 +23,9 @@ export function EmptyState({
   onAction,
   children,
 }) {
+  const { isShort } = useBreakpoints();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShort && styles.shortContainer]}>
       <Illustration name={illustration} />
       <Text role="heading" aria-level={2} variant="heading" align="center" style={styles.title}>
         {title}
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  shortContainer: { paddingVertical: 0 },
   title: { marginTop: spacing.sm },
   action: { marginTop: spacing.lg, maxWidth: '100%' },
 });

@@ -24,8 +24,17 @@ const renderSeparator = () => <View style={styles.separator} />;
  * @param {React.ReactNode} [props.skeleton]
  * @param {(items: object[]) => object[]} [props.buildRows] Derives the rows, for example to insert
  *   group labels. Each row needs an `id`.
+ * @param {boolean} [props.compactError] The ErrorState's `compact`.
  */
-export function PagedList({ query, empty, header, skeleton, buildRows, ...listProps }) {
+export function PagedList({
+  query,
+  empty,
+  header,
+  skeleton,
+  compactError,
+  buildRows,
+  ...listProps
+}) {
   const { height } = useWindowDimensions();
   const rows = useMemo(() => {
     const items = query.data?.pages.flatMap((page) => page.items) ?? [];
@@ -50,7 +59,7 @@ export function PagedList({ query, empty, header, skeleton, buildRows, ...listPr
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
         <View style={{ minHeight: height * PLACEHOLDER_HEIGHT_RATIO }}>
-          <QueryView query={query} skeleton={skeleton}>
+          <QueryView query={query} skeleton={skeleton} compactError={compactError}>
             {() => empty}
           </QueryView>
         </View>

@@ -1,25 +1,10 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withSpring,
-} from 'react-native-reanimated';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { useTheme } from '../../styles/theme';
+import { ScaleIn } from './ScaleIn';
 
-const SPRING = { duration: 500, dampingRatio: 0.55 };
 const RAYS_DELAY_MS = 160;
 const RAY_ANGLES = [0, 30, 60, 90, 120, 150, 180, 210, 240, 270, 300, 330];
-
-function useScaleIn(delayMs) {
-  const scale = useSharedValue(0.4);
-  useEffect(() => {
-    scale.set(withDelay(delayMs, withSpring(1, SPRING)));
-  }, [delayMs, scale]);
-  return useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-}
 
 /**
  * A check mark that springs in with a burst of rays, unless the system reduces motion.
@@ -27,13 +12,11 @@ function useScaleIn(delayMs) {
  */
 export function SuccessMark({ size = 144 }) {
   const { colors, tones } = useTheme();
-  const markStyle = useScaleIn(0);
-  const raysStyle = useScaleIn(RAYS_DELAY_MS);
   const canvas = { width: size, height: size, viewBox: '-72 -72 144 144' };
 
   return (
     <View aria-hidden style={{ width: size, height: size, alignSelf: 'center' }}>
-      <Animated.View style={[StyleSheet.absoluteFill, raysStyle]}>
+      <ScaleIn delayMs={RAYS_DELAY_MS} style={StyleSheet.absoluteFill}>
         <Svg {...canvas}>
           {RAY_ANGLES.map((angle, index) => (
             <Path
@@ -46,8 +29,8 @@ export function SuccessMark({ size = 144 }) {
             />
           ))}
         </Svg>
-      </Animated.View>
-      <Animated.View style={markStyle}>
+      </ScaleIn>
+      <ScaleIn>
         <Svg {...canvas}>
           <Circle r={51} fill={tones.success.fill} />
           <Circle r={38} fill={colors.primary} />
@@ -60,7 +43,7 @@ export function SuccessMark({ size = 144 }) {
             strokeLinejoin="round"
           />
         </Svg>
-      </Animated.View>
+      </ScaleIn>
     </View>
   );
 }

@@ -1,21 +1,28 @@
 import { StyleSheet } from 'react-native';
-import { formatJmd, formatParcelSize } from '../../utils/format';
+import { formatJmd, formatParcelSize, formatRecency, formatUsd } from '../../utils/format';
 import { Pill } from '../base/Pill';
 import { Text } from '../base/Text';
 import { Row } from '../layout/Row';
 import { StatusPill } from './StatusPill';
 
-/** The last row of a PackageCard: status, missing invoice, size and charge. */
+/** The last row of a PackageCard: status, size and charge. A pre-alert shows its value instead. */
 export function PackageCardSummary({ parcel }) {
-  const size = formatParcelSize(parcel);
+  const measure =
+    parcel.status === 'prealerted' ? formatUsd(parcel.declaredValueUsd) : formatParcelSize(parcel);
   const charge = formatJmd(parcel.estimatedChargeJmd);
+  const deliveredAt = parcel.status === 'delivered' && parcel.events.at(-1).at;
   return (
     <Row wrap gap="xs">
       <StatusPill parcel={parcel} />
       {parcel.needsInvoice && <Pill label="Invoice needed" tone="warning" />}
+      {deliveredAt && (
+        <Text variant="caption" color="textMuted">
+          {formatRecency(deliveredAt)}
+        </Text>
+      )}
       <Text variant="secondary" color="textMuted" style={styles.figures}>
-        {size}
-        {size && charge && ' · '}
+        {measure}
+        {measure && charge && ' · '}
         <Text variant="secondaryBold">{charge}</Text>
       </Text>
     </Row>

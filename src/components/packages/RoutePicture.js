@@ -1,14 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getParcelStatusDisplay } from '../../constants/packageStatus';
 import { MODES, ORIGINS } from '../../constants/services';
+import { useBreakpoints } from '../../styles/useBreakpoints';
 import { isSentToAddress } from '../../utils/parcelDestination';
 import { Text } from '../base/Text';
 import { Row } from '../layout/Row';
 import { RouteArc } from './RouteArc';
 
 const MAX_FONT_SCALE = 1.2;
-// The header does not scroll, so in a shorter window the content needs the arc's height.
-const MIN_HEIGHT_FOR_ARC = 600;
 
 const ARC_PROGRESS = {
   prealerted: 0,
@@ -41,20 +40,21 @@ function Endpoint({ name, detail, align }) {
  */
 export function RoutePicture({ parcel }) {
   const { status, mainStatus, origin, mode, branch, delivery } = parcel;
-  const { height } = useWindowDimensions();
+  // The header does not scroll, so in a short window the content needs the arc's height.
+  const { isShort, isNarrow } = useBreakpoints();
   const { label, icon } = getParcelStatusDisplay(parcel);
   const outlineIcon = status === 'in_transit' ? MODES[mode].icon : icon;
 
   return (
     <View>
-      {height >= MIN_HEIGHT_FOR_ARC && (
+      {!isShort && (
         <RouteArc progress={ARC_PROGRESS[mainStatus]} icon={outlineIcon.replace('-outline', '')} />
       )}
       <Row gap="xs">
         <Endpoint name={ORIGINS[origin].warehouse} detail={`${MODES[mode].label} freight`} />
         <Text
-          variant="button"
-          color="onHeader"
+          variant={isNarrow ? 'bodyBold' : 'button'}
+          color={isShort ? 'accent' : 'onHeader'}
           align="center"
           aria-live="polite"
           maxFontSizeMultiplier={MAX_FONT_SCALE}

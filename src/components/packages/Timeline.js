@@ -7,9 +7,10 @@ import { TimelineEvent } from './TimelineEvent';
  * @param {object} props
  * @param {import('./TimelineEvent').StatusEvent[]} props.events Oldest first.
  * @param {'USA'|'CN'} props.origin Names the warehouse.
+ * @param {string|null} [props.closedAt] When set, the newest event is the one that closed the package.
  * @param {(event: object) => React.ReactNode} [props.renderAction] Adds a link below an event.
  */
-export function Timeline({ events, origin, renderAction }) {
+export function Timeline({ events, origin, closedAt, renderAction }) {
   return (
     <Card>
       <View role="list">
@@ -18,6 +19,7 @@ export function Timeline({ events, origin, renderAction }) {
             key={event.id}
             event={event}
             origin={origin}
+            closedAt={index === 0 ? closedAt : null}
             isNewest={index === 0}
             isOldest={index === events.length - 1}
             action={renderAction?.(event)}

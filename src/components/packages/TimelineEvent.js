@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getStatusDisplay } from '../../constants/packageStatus';
+import { getParcelStatusDisplay } from '../../constants/packageStatus';
 import { createStyles } from '../../styles/createStyles';
 import { useTheme } from '../../styles/theme';
 import { formatDateTime, joinDetails } from '../../utils/format';
@@ -9,10 +9,10 @@ import { Row } from '../layout/Row';
 /** @typedef {{ id: string, status: string, note: string, location: string, at: string, staffName?: string }} StatusEvent */
 
 /** One event of a Timeline, with its dot and the line to the event below. */
-export function TimelineEvent({ event, origin, isNewest, isOldest, action }) {
+export function TimelineEvent({ event, origin, closedAt, isNewest, isOldest, action }) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const { label, tone } = getStatusDisplay(event.status, origin);
+  const { label, tone } = getParcelStatusDisplay({ status: event.status, origin, closedAt });
   const details = joinDetails(event.location, event.staffName && `By ${event.staffName}`);
 
   return (

@@ -9,6 +9,7 @@ import { Text } from '../base/Text';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
 import { buildEstimateLines } from './estimateLines';
+import { ShareBar } from './ShareBar';
 
 /**
  * The total of an estimate and its freight, handling and duty lines.
@@ -52,19 +53,6 @@ export function EstimateCard({ estimate, placeholder = 'Estimate unavailable' })
   );
 }
 
-function ShareBar({ lines }) {
-  const styles = useStyles();
-  const chargedLines = lines.filter(({ amountJmd }) => amountJmd > 0);
-  return (
-    <View style={styles.bar}>
-      {chargedLines.length === 0 && <View style={styles.share} />}
-      {chargedLines.map(({ label, color, amountJmd }) => (
-        <View key={label} style={[styles.share, { flexGrow: amountJmd, backgroundColor: color }]} />
-      ))}
-    </View>
-  );
-}
-
 function EstimateLine({ label, color, amountJmd, hint }) {
   const styles = useStyles();
   const amount = formatJmd(amountJmd);
@@ -88,15 +76,7 @@ function EstimateLine({ label, color, amountJmd, hint }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+const useStyles = createStyles(({ radii, sizes }) => ({
   total: { minHeight: sizes.target, justifyContent: 'center' },
-  bar: { flexDirection: 'row', gap: 3, marginTop: spacing.sm, marginBottom: spacing.xs },
-  share: {
-    flexGrow: 1,
-    width: 10,
-    height: 10,
-    borderRadius: radii.round,
-    backgroundColor: colors.border,
-  },
   dot: { width: 10, height: 10, borderRadius: radii.round },
 }));

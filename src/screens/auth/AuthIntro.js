@@ -1,23 +1,22 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconTile } from '../../components/base/IconTile';
 import { Text } from '../../components/base/Text';
 import { Illustration } from '../../components/feedback/Illustration';
 import { Stack } from '../../components/layout/Stack';
 import { spacing } from '../../styles/theme';
-
-// On a shorter screen the picture would push the fields out of view.
-const MIN_PICTURE_SCREEN_HEIGHT = 640;
+import { useBreakpoints } from '../../styles/useBreakpoints';
 
 /**
  * A picture, a title and a sentence above a form. The picture is `icon`, or else a package.
  * @param {{ icon?: string, title: string, children: React.ReactNode }} props
  */
 export function AuthIntro({ icon, title, children }) {
-  const { height } = useWindowDimensions();
+  // In a short window the picture would push the fields out of view.
+  const { isShort } = useBreakpoints();
   const picture = icon ? <IconTile icon={icon} size={72} /> : <Illustration name="box" />;
   return (
     <Stack gap="xs" align="center" style={styles.intro}>
-      {height >= MIN_PICTURE_SCREEN_HEIGHT && picture}
+      {!isShort && picture}
       <Text role="heading" aria-level={2} variant="title" align="center" style={styles.title}>
         {title}
       </Text>

@@ -6,6 +6,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useResetPassword } from '../../hooks/auth';
 import { getNextKeyProps, useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { showSuccessToast } from '../../utils/toast';
 import { AuthIntro } from './AuthIntro';
@@ -18,6 +19,7 @@ const validateCode = (code) =>
 
 export function NewPasswordScreen({ navigation, route }) {
   const { email } = route.params;
+  const isOnline = useIsOnline();
   const form = useForm({ defaultValues: { code: '', password: '' } });
   const allowLeave = useLeaveGuard(form.formState.isDirty);
   const resetPassword = useResetPassword();
@@ -37,7 +39,12 @@ export function NewPasswordScreen({ navigation, route }) {
     <Screen
       header={<Header back title="Reset password" subtitle="Step 2 of 2" />}
       footer={
-        <Button title="Save and sign in" loading={resetPassword.isPending} onPress={submitForm} />
+        <Button
+          title="Save and sign in"
+          disabledReason={!isOnline && 'Connect to save your password.'}
+          loading={resetPassword.isPending}
+          onPress={submitForm}
+        />
       }
     >
       <AuthIntro icon="mail-unread-outline" title="Check your e-mail">

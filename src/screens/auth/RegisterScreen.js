@@ -9,6 +9,7 @@ import { Section } from '../../components/layout/Section';
 import { useRegister } from '../../hooks/auth';
 import { useBranches } from '../../hooks/branches';
 import { getNextKeyProps, useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { AccountTypeFields } from './AccountTypeFields';
 import { AddressPreview } from './AddressPreview';
@@ -34,6 +35,7 @@ function toRegistration({ companyName, ...values }) {
 
 export function RegisterScreen() {
   const branchesQuery = useBranches();
+  const isOnline = useIsOnline();
   const form = useForm({ defaultValues: DEFAULT_VALUES });
   const register = useRegister();
   const submitForm = useFormSubmit(form, register, { toVariables: toRegistration });
@@ -45,7 +47,12 @@ export function RegisterScreen() {
       header={<Header back title="Create your account" />}
       footer={
         hasBranches && (
-          <Button title="Create account" loading={register.isPending} onPress={submitForm} />
+          <Button
+            title="Create account"
+            disabledReason={!isOnline && 'Connect to create your account.'}
+            loading={register.isPending}
+            onPress={submitForm}
+          />
         )
       }
     >

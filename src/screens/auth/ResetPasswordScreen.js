@@ -4,10 +4,12 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useRequestResetCode } from '../../hooks/auth';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { AuthIntro } from './AuthIntro';
 import { EmailField } from './EmailField';
 
 export function ResetPasswordScreen({ navigation, route }) {
+  const isOnline = useIsOnline();
   const form = useForm({ defaultValues: { email: route.params.email } });
   const requestCode = useRequestResetCode();
   const submitForm = useFormSubmit(form, requestCode, {
@@ -17,7 +19,14 @@ export function ResetPasswordScreen({ navigation, route }) {
   return (
     <Screen
       header={<Header back title="Reset password" subtitle="Step 1 of 2" />}
-      footer={<Button title="Send code" loading={requestCode.isPending} onPress={submitForm} />}
+      footer={
+        <Button
+          title="Send code"
+          disabledReason={!isOnline && 'Connect to get a code.'}
+          loading={requestCode.isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <AuthIntro icon="key-outline" title="Forgot your password?">
         Enter the e-mail you registered with, and we’ll send you a six-digit code.

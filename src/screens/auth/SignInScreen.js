@@ -8,18 +8,32 @@ import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { useSignIn } from '../../hooks/auth';
 import { getNextKeyProps, useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { AuthIntro } from './AuthIntro';
 import { EmailField } from './EmailField';
 
 export function SignInScreen({ navigation }) {
+  const isOnline = useIsOnline();
   const form = useForm({ defaultValues: { email: '', password: '' } });
   const signIn = useSignIn();
-  const submitForm = useFormSubmit(form, signIn);
+  const submitForm = useFormSubmit(form, signIn, {
+    errorHandlers: {
+      invalid_credentials: ({ message }) =>
+        form.setError('password', { message }, { shouldFocus: true }),
+    },
+  });
 
   return (
     <Screen
       header={<Header back title="Sign in" />}
-      footer={<Button title="Sign in" loading={signIn.isPending} onPress={submitForm} />}
+      footer={
+        <Button
+          title="Sign in"
+          disabledReason={!isOnline && 'Connect to sign in.'}
+          loading={signIn.isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <AuthIntro title="Welcome back">Sign in to see where your packages are.</AuthIntro>
       <EmailField control={form.control} {...getNextKeyProps(form, 'password')} />

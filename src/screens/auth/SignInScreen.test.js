@@ -17,7 +17,9 @@ test('asks for the missing fields without a request', async () => {
 });
 
 test('shows a refusal and keeps what was typed', async () => {
-  apiMock.onPost('/auth/login').reply(401, { code: 'refused', message: 'Wrong password.' });
+  apiMock
+    .onPost('/auth/login')
+    .reply(401, { code: 'invalid_credentials', message: 'Wrong password.' });
   await renderSignIn();
   fillFields({ 'E-mail': 'keisha@example.com', Password: 'mistyped' });
 

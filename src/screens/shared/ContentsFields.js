@@ -16,7 +16,7 @@ export function ContentsFields({ form, parcel, readOnly }) {
           control={form.control}
           name="description"
           label="Description"
-          placeholder="For example, running shoes"
+          placeholder="e.g. Running shoes"
           maxLength={500}
           readOnly={readOnly}
           returnKeyType="done"

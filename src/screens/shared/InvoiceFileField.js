@@ -58,7 +58,7 @@ function SourceList({ onChoose, onError }) {
         ))}
       </ListCard>
       <IconText icon="information-circle-outline">
-        It must show the shop, each item and the total paid. JPEG, PNG or PDF, up to 10 MB.
+        It must show the store, each item and the total paid. JPEG, PNG or PDF, up to 10 MB.
       </IconText>
     </>
   );

@@ -44,7 +44,7 @@ export function InvoiceUploadScreen({ navigation, route }) {
               <InvoiceOverview parcel={parcel} />
               <InvoiceFileField
                 form={form}
-                title={parcel.invoice ? 'Replace it' : 'Add the shop’s invoice or receipt'}
+                title={parcel.invoice ? 'Replace it' : 'Add the store’s invoice or receipt'}
                 disabled={upload.isPending}
               />
               <ContentsFields form={form} parcel={parcel} readOnly={upload.isPending} />

@@ -53,7 +53,7 @@ export function MyAddressesScreen({ navigation }) {
       header={
         <Header
           title="My Addresses"
-          subtitle={`Use these at checkout. Always include ${user.accountNumber}.`}
+          subtitle={`At checkout, always include ${user.accountNumber}.`}
         />
       }
       onRefresh={query.refetch}

@@ -9,9 +9,7 @@ import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { createStyles } from '../../../styles/createStyles';
 import { useTheme } from '../../../styles/theme';
-
-/** Starts a new line after each time range of `hours`, which is free text. */
-const formatHours = (hours) => hours.replace(/([AP]M)[,;]\s*/gi, '$1\n');
+import { formatHours } from '../../../utils/format';
 
 /**
  * @param {object} props Other props go to the Card.

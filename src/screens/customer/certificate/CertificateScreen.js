@@ -50,7 +50,10 @@ export function CertificateScreen({ navigation }) {
         {(certificate) =>
           certificate ? (
             <>
-              <ValidityBanner certificate={certificate} />
+              <ValidityBanner
+                certificate={certificate}
+                onContactSupport={() => navigation.popTo('Tabs', { screen: 'Support' })}
+              />
               <FileView {...file} style={styles.preview} />
               <CertificateSteps />
             </>
@@ -58,7 +61,7 @@ export function CertificateScreen({ navigation }) {
             <EmptyState
               illustration="document"
               title="No certificate yet"
-              message="Our Florida tax exemption certificate will appear here. Until then, shops may charge sales tax."
+              message="Our Florida tax exemption certificate will appear here. Until then, stores may charge sales tax."
               actionLabel="Check again"
               onAction={() => query.refetch()}
             />
@@ -69,13 +72,14 @@ export function CertificateScreen({ navigation }) {
   );
 }
 
-function ValidityBanner({ certificate: { isExpired, validUntil } }) {
+function ValidityBanner({ certificate: { isExpired, validUntil }, onContactSupport }) {
   const lastDay = formatDateWithYear(validUntil);
   return isExpired ? (
     <Banner
       tone="warning"
       title="This certificate has expired"
-      message={`It was valid until ${lastDay}, so shops may refuse it. Ask Support for the new one.`}
+      message={`It was valid until ${lastDay}, so stores may refuse it. Ask Support for the new one.`}
+      onPress={onContactSupport}
     />
   ) : (
     <Banner

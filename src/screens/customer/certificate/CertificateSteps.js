@@ -15,14 +15,14 @@ export function CertificateSteps() {
         <ListRow
           icon="storefront-outline"
           tone="violet"
-          title="2. Give it to the shop"
-          subtitle="Before you order, add it under Tax exemption in your shop account, or send it to the seller."
+          title="2. Give it to the store"
+          subtitle="Before you order, add it under Tax exemption in your store account, or send it to the seller."
         />
         <ListRow
           icon="location-outline"
           tone="success"
           title="3. Ship to your Florida address"
-          subtitle="Once the shop accepts it, checkout shows no sales tax."
+          subtitle="Once the store accepts it, checkout shows no sales tax."
         />
       </ListCard>
     </Section>

@@ -12,7 +12,7 @@ export function BookAgainButton({ delivery }) {
   const isRebooked = bookablePackages?.every(({ id }) => !packageIds.includes(id));
   const disabledReason = isOnline
     ? isRebooked && 'You’ve already booked another delivery for these packages.'
-    : 'Connect to the internet to book a delivery.';
+    : 'Connect to book a delivery.';
   return (
     <Button
       title="Book again"

@@ -8,7 +8,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatDate } from '../../../utils/format';
 
 function getDisabledReason({ isOnline, packageCount, address, feeJmd, cancelDeadline }) {
-  if (!isOnline) return 'Connect to the internet to book a delivery.';
+  if (!isOnline) return 'Connect to book a delivery.';
   if (packageCount === 0) return 'Choose at least one package.';
   if (!address) return 'Add an address to see the fee.';
   if (feeJmd === null) return 'Choose an address in another parish.';

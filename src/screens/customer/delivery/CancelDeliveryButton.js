@@ -13,7 +13,7 @@ export function CancelDeliveryButton({ delivery }) {
   const actionMutation = useDeliveryAction(delivery.id);
   const deadline = formatDate(delivery.cancelDeadline);
   const disabledReason = delivery.allowedActions.includes('cancel')
-    ? !isOnline && 'Connect to the internet to cancel.'
+    ? !isOnline && 'Connect to cancel.'
     : `The last day to cancel was ${deadline}. Message us if your plans have changed.`;
 
   async function confirmCancellation() {

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import * as Haptics from 'expo-haptics';
 import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { Text } from '../../../components/base/Text';
@@ -25,6 +26,11 @@ export function DateStrip({ dates, value, onChange }) {
     scrollViewRef.current.scrollTo({ x: firstVisibleIndex * (DAY_WIDTH + spacing.sm) });
   }, [selectedIndex]);
 
+  function selectDate(date) {
+    Haptics.selectionAsync();
+    onChange(date);
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -44,7 +50,7 @@ export function DateStrip({ dates, value, onChange }) {
             aria-label={formatLongDate(date)}
             aria-checked={isSelected}
             style={[styles.day, isSelected && styles.selectedDay]}
-            onPress={() => onChange(date)}
+            onPress={() => selectDate(date)}
           >
             <Text
               variant="caption"

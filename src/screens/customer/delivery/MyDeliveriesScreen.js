@@ -43,12 +43,14 @@ export function MyDeliveriesScreen({ navigation }) {
         </Header>
       }
       footer={
-        <Button
-          title="Schedule a delivery"
-          icon="car-outline"
-          disabledReason={!isOnline && 'Connect to the internet to book a delivery.'}
-          onPress={() => navigation.navigate('ScheduleDelivery')}
-        />
+        query.data && (
+          <Button
+            title="Schedule delivery"
+            icon="car-outline"
+            disabledReason={!isOnline && 'Connect to book a delivery.'}
+            onPress={() => navigation.navigate('ScheduleDelivery')}
+          />
+        )
       }
       updatedAt={query.dataUpdatedAt}
     >

@@ -2,6 +2,7 @@ import { Button } from '../../../components/base/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Header } from '../../../components/layout/Header';
+import { HeaderButton } from '../../../components/layout/HeaderButton';
 import { Screen } from '../../../components/layout/Screen';
 import { useAddresses } from '../../../hooks/addresses';
 import { useDeliveryOptions } from '../../../hooks/deliveries';
@@ -17,7 +18,19 @@ export function ScheduleDeliveryScreen({ navigation }) {
   const queries = [packagesQuery, addressesQuery, optionsQuery];
   const pendingQuery = queries.find((query) => query.data === undefined);
   const refetchAll = () => Promise.all(queries.map((query) => query.refetch()));
-  const header = <Header back title="Schedule delivery" />;
+  const header = (
+    <Header
+      back
+      title="Schedule delivery"
+      actions={
+        <HeaderButton
+          icon="list-outline"
+          label="My deliveries"
+          onPress={() => navigation.navigate('MyDeliveries', undefined, { pop: true })}
+        />
+      }
+    />
+  );
 
   if (pendingQuery) {
     return (

@@ -152,7 +152,7 @@ test('disables booking offline', async () => {
   await setOnline(false);
 
   expect(screen.getByRole('button', { name: 'Confirm delivery' })).toBeDisabled();
-  expect(screen.getByText('Connect to the internet to book a delivery.')).toBeOnTheScreen();
+  expect(screen.getByText('Connect to book a delivery.')).toBeOnTheScreen();
 });
 
 test('shows an empty state without ready packages', async () => {

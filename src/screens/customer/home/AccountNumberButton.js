@@ -1,24 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 import { Icon } from '../../../components/base/Icon';
 import { Text } from '../../../components/base/Text';
 import { Touchable } from '../../../components/base/Touchable';
 import { createStyles } from '../../../styles/createStyles';
-
-// In a narrower window, the customer's name needs the width of the icon.
-const MIN_WIDTH_FOR_ICON = 360;
+import { useBreakpoints } from '../../../styles/useBreakpoints';
 
 export function AccountNumberButton({ accountNumber }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  // In a narrow window, the customer's name needs the width of the icon.
+  const { isNarrow } = useBreakpoints();
   return (
     <Touchable
       aria-label={`Pickup pass, account ${accountNumber}`}
       style={styles.button}
       onPress={() => navigation.navigate('PickupPass')}
     >
-      {width >= MIN_WIDTH_FOR_ICON && <Icon name="qr-code-outline" size={16} color="onAccent" />}
+      {!isNarrow && <Icon name="qr-code-outline" size={16} color="onAccent" />}
       <Text variant="secondaryBold" color="onAccent" maxFontSizeMultiplier={1.2}>
         {accountNumber}
       </Text>

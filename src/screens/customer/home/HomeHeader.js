@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { Header } from '../../../components/layout/Header';
 import { HeaderButton } from '../../../components/layout/HeaderButton';
+import { useBreakpoints } from '../../../styles/useBreakpoints';
 import { AccountNumberButton } from './AccountNumberButton';
 import { StatusGroupCounts } from './StatusGroupCounts';
 
@@ -13,18 +14,19 @@ function getGreeting() {
   return hour < 17 ? 'Good afternoon' : 'Good evening';
 }
 
-function shortenName(fullName) {
-  return fullName.length > MAX_FULL_NAME_LENGTH ? fullName.split(/\s+/)[0] : fullName;
+function shortenName(fullName, isNarrow) {
+  return isNarrow || fullName.length > MAX_FULL_NAME_LENGTH ? fullName.split(/\s+/)[0] : fullName;
 }
 
 /** `home` is undefined until it has loaded. */
 export function HomeHeader({ user, home }) {
   const navigation = useNavigation();
+  const { isNarrow } = useBreakpoints();
   const unreadCount = home?.unreadNotificationCount ?? 0;
   return (
     <Header
       eyebrow={getGreeting()}
-      title={shortenName(user.fullName)}
+      title={shortenName(user.fullName, isNarrow)}
       actions={
         <>
           <AccountNumberButton accountNumber={user.accountNumber} />

@@ -1,5 +1,4 @@
 import { PendingDeletionBanner } from '../../../components/account/PendingDeletionBanner';
-import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Screen } from '../../../components/layout/Screen';
 import { PushPermissionHint } from '../../../components/notifications/PushPermissionHint';
@@ -9,6 +8,7 @@ import { HomeHeader } from './HomeHeader';
 import { HomeShortcuts } from './HomeShortcuts';
 import { HowItWorks } from './HowItWorks';
 import { LatestUpdates } from './LatestUpdates';
+import { LatestUpdatesSkeleton } from './LatestUpdatesSkeleton';
 import { MissingInvoiceBanner } from './MissingInvoiceBanner';
 import { NewAccountCard } from './NewAccountCard';
 
@@ -30,7 +30,7 @@ export function HomeScreen() {
       {packageCount === 0 && <HowItWorks />}
       <PushPermissionHint />
       <HomeShortcuts bookableCount={home?.bookableCount} />
-      <QueryView query={query} skeleton={<CardListSkeleton count={3} />}>
+      <QueryView compactError query={query} skeleton={<LatestUpdatesSkeleton />}>
         {({ latestEvents }) => latestEvents.length > 0 && <LatestUpdates events={latestEvents} />}
       </QueryView>
     </Screen>

@@ -11,6 +11,7 @@ function EventRow({ event }) {
   const { label, tone, icon } = getStatusDisplay(event.status, event.origin);
   return (
     <ListRow
+      compact
       title={label}
       subtitle={joinDetails(event.description || event.trackingNumber, event.location)}
       icon={event.status === 'in_transit' ? MODES[event.mode].icon : icon}

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import * as Haptics from 'expo-haptics';
+import { useEffect } from 'react';
 import { Button } from '../../../components/base/Button';
 import { Card } from '../../../components/base/Card';
 import { Text } from '../../../components/base/Text';
@@ -7,6 +9,10 @@ import { Stack } from '../../../components/layout/Stack';
 
 export function NewAccountCard({ accountNumber }) {
   const navigation = useNavigation();
+  useEffect(() => {
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  }, []);
+
   return (
     <Card>
       <Stack gap="xs">

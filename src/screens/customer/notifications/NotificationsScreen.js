@@ -45,7 +45,7 @@ export function NotificationsScreen({ navigation }) {
           }
         />
       }
-      footer={unreadCount > 0 && <MarkAllReadButton />}
+      footer={query.data && unreadCount > 0 && <MarkAllReadButton />}
     >
       <PagedList
         query={query}

@@ -6,11 +6,14 @@ import { ScanSearchField } from '../../../components/scanner/ScanSearchField';
 import { STATUS_GROUPS } from '../../../constants/statusGroups';
 import { usePrefetchStatusGroups } from '../../../hooks/packageList';
 import { usePackageSummary } from '../../../hooks/packages';
+import { useBreakpoints } from '../../../styles/useBreakpoints';
 import { OtherMatchesBanner } from './OtherMatchesBanner';
 import { PackageFilterChips } from './PackageFilterChips';
 import { PackageList } from './PackageList';
 import { PackageListEmptyState } from './PackageListEmptyState';
 import { usePackageFilter } from './usePackageFilter';
+
+const SEARCH_LABEL = 'Tracking number or description';
 
 function buildTabOptions(counts) {
   return Object.values(STATUS_GROUPS).map((group) => ({
@@ -20,6 +23,7 @@ function buildTabOptions(counts) {
 }
 
 export function PackagesScreen({ navigation, route }) {
+  const { isNarrow } = useBreakpoints();
   const { filter, searchInputProps, updateFilter, clearFilter } = usePackageFilter(route.params);
   const { statusGroup, queue, ...criteria } = filter;
   const summaryQuery = usePackageSummary(criteria);
@@ -42,7 +46,11 @@ export function PackagesScreen({ navigation, route }) {
         />
       }
     >
-      <ScanSearchField placeholder="Tracking number or description" {...searchInputProps} />
+      <ScanSearchField
+        aria-label={SEARCH_LABEL}
+        placeholder={isNarrow ? 'Search packages' : SEARCH_LABEL}
+        {...searchInputProps}
+      />
       <SegmentedControl
         onHeader
         options={buildTabOptions(counts)}

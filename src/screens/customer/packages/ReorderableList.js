@@ -79,7 +79,7 @@ export function ReorderableList({ items, enabled, getLabel, renderItem, onReorde
         scrollEnabled={false}
         keyboardShouldPersistTaps="handled"
         activationDistance={5}
-        dragHitSlop={HANDLE_COLUMN}
+        dragHitSlop={enabled ? HANDLE_COLUMN : { right: 0, width: 0 }}
         containerStyle={styles.list}
         onDragBegin={() => Haptics.impactAsync()}
         onPlaceholderIndexChange={() => Haptics.selectionAsync()}

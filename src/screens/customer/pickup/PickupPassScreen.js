@@ -32,6 +32,7 @@ export function PickupPassScreen({ navigation }) {
       updatedAt={query.dataUpdatedAt}
     >
       <PagedList
+        compactError
         query={query}
         header={<PassCard user={user} />}
         buildRows={groupByBranch}
@@ -43,7 +44,7 @@ export function PickupPassScreen({ navigation }) {
               icon="cube-outline"
               tone="warning"
               title="Nothing to collect yet"
-              subtitle="We’ll tell you when a package is ready. Track your packages."
+              subtitle="We’ll tell you when a package is ready."
               onPress={() => navigation.popTo('Tabs', { screen: 'Packages' })}
             />
           </ListCard>

@@ -17,6 +17,7 @@ export function TrackingNumberField({ form }) {
         name="trackingNumber"
         rules={buildTextRules('Enter the tracking number.', 100)}
         label="Tracking number"
+        placeholder="Paste, type or scan it"
         hint="It’s in the store’s shipping e-mail."
         autoCapitalize="characters"
         autoCorrect={false}

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Banner } from '../../../components/base/Banner';
-import { Card } from '../../../components/base/Card';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { EstimateCard } from '../../../components/pricing/EstimateCard';
 
@@ -29,11 +28,7 @@ export function EstimateResult({ query, hasErrors, prompt }) {
     );
   }
   if (error && !error.fields && !estimate) {
-    return (
-      <Card>
-        <ErrorState error={error} onRetry={query.refetch} />
-      </Card>
-    );
+    return <ErrorState compact error={error} onRetry={query.refetch} />;
   }
 
   function getPlaceholder() {

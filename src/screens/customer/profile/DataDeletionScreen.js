@@ -23,7 +23,7 @@ const DELETION_EFFECTS = [
   },
   {
     title: 'Your shipping addresses close',
-    message: 'Your account number is retired, so remove it from the shops you use.',
+    message: 'Your account number is retired, so remove it from the stores you use.',
     icon: 'location-outline',
     tone: 'violet',
   },

@@ -47,7 +47,7 @@ export function AddressFields({ form }) {
         control={control}
         name="directions"
         label="Directions for the driver (optional)"
-        placeholder="For example: yellow house opposite the basic school"
+        placeholder="e.g. Yellow house opposite the basic school"
         hint="No street number? A landmark and the colour of the gate help."
       />
     </>

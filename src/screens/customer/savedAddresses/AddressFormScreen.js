@@ -54,7 +54,7 @@ export function AddressFormScreen({ navigation, route }) {
         <Button
           title="Save address"
           loading={saveMutation.isPending}
-          disabledReason={!isOnline && 'Connect to the internet to save this address.'}
+          disabledReason={!isOnline && 'Connect to save this address.'}
           onPress={submitForm}
         />
       }

@@ -32,7 +32,7 @@ export function DeleteAddressButton({ address, onDeleted }) {
       icon="trash-outline"
       title="Delete address"
       loading={deleteMutation.isPending}
-      disabledReason={!isOnline && 'Connect to the internet to delete this address.'}
+      disabledReason={!isOnline && 'Connect to delete this address.'}
       onPress={confirmDeletion}
     />
   );

@@ -19,7 +19,7 @@ export function SavedAddressesScreen({ navigation }) {
           <Button
             title="Add address"
             icon="add"
-            disabledReason={!isOnline && 'Connect to the internet to add an address.'}
+            disabledReason={!isOnline && 'Connect to add an address.'}
             onPress={() => navigation.navigate('AddressForm')}
           />
         )

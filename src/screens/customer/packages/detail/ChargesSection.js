@@ -7,9 +7,13 @@ import { EstimateCard } from '../../../../components/pricing/EstimateCard';
 export function ChargesSection({ parcel: { estimate, receivedAt } }) {
   const navigation = useNavigation();
   const explanation = receivedAt
-    ? { subtitle: 'We have no rate for this package yet. Ask us for a price.' }
+    ? {
+        title: 'Estimate unavailable',
+        subtitle: 'We have no rate for this package yet. Ask us for a price.',
+      }
     : {
-        subtitle: 'We price it once it’s weighed. Until then, try the calculator.',
+        title: 'Priced once we weigh it',
+        subtitle: 'Until then, try the calculator.',
         onPress: () => navigation.navigate('Calculator'),
       };
 
@@ -19,12 +23,7 @@ export function ChargesSection({ parcel: { estimate, receivedAt } }) {
         <EstimateCard estimate={estimate} />
       ) : (
         <ListCard>
-          <ListRow
-            title="Estimate unavailable"
-            icon="calculator-outline"
-            tone="violet"
-            {...explanation}
-          />
+          <ListRow icon="calculator-outline" tone="violet" {...explanation} />
         </ListCard>
       )}
     </Section>

@@ -4,7 +4,7 @@ import { ListRow } from '../../../../components/base/ListRow';
 import { Section } from '../../../../components/layout/Section';
 import { DELIVERY_STATUSES } from '../../../../constants/deliveryStatus';
 import { isSentToAddress } from '../../../../utils/parcelDestination';
-import { joinDetails } from '../../../../utils/format';
+import { formatHours, joinDetails } from '../../../../utils/format';
 import { PACKAGE_ACTIONS } from './nextAction';
 import { formatDeliverySlot } from './notices';
 
@@ -21,7 +21,7 @@ export function HandoverSection({ parcel }) {
         {isPickup && branch && (
           <ListRow
             title={`${branch.name}, ${branch.parish}`}
-            subtitle={branch.hours}
+            subtitle={formatHours(branch.hours)}
             icon="storefront-outline"
           />
         )}

@@ -1,5 +1,4 @@
 import { Banner } from '../../../../components/base/Banner';
-import { CardListSkeleton } from '../../../../components/feedback/CardListSkeleton';
 import { EmptyState } from '../../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../../components/feedback/ErrorState';
 import { PackageFiles } from '../../../../components/files/PackageFiles';
@@ -12,6 +11,7 @@ import { HandoverSection } from './HandoverSection';
 import { NextActionButton } from './NextActionButton';
 import { buildNotices } from './notices';
 import { PackageActions } from './PackageActions';
+import { PackageDetailSkeleton } from './PackageDetailSkeleton';
 import { PackageFacts } from './PackageFacts';
 import { PackageHeader } from './PackageHeader';
 import { PackageOverview } from './PackageOverview';
@@ -22,7 +22,7 @@ export function PackageDetailScreen({ navigation, route }) {
   const isNotFound = error?.status === 404;
 
   function renderUnavailableState() {
-    if (!error) return <CardListSkeleton detailed />;
+    if (!error) return <PackageDetailSkeleton />;
     if (!isNotFound) return <ErrorState error={error} onRetry={refetch} />;
     return (
       <EmptyState
@@ -47,7 +47,7 @@ export function PackageDetailScreen({ navigation, route }) {
       onRefresh={refetch}
       updatedAt={dataUpdatedAt}
     >
-      {buildNotices(parcel).map((notice) => (
+      {buildNotices(parcel, () => navigation.navigate('PickupPass')).map((notice) => (
         <Banner key={notice.title} {...notice} />
       ))}
       <PackageOverview parcel={parcel} />

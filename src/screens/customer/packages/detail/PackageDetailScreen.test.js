@@ -130,3 +130,25 @@ test('replaces a cached package that no longer exists with an explanation', asyn
 
   expect(await screen.findByText('This package is no longer here')).toBeOnTheScreen();
 });
+
+test('promises a price for a package that is not weighed yet', async () => {
+  await renderDetail({ status: 'prealerted', receivedAt: null, estimate: null });
+
+  expect(screen.getByText('Priced once we weigh it')).toBeOnTheScreen();
+});
+
+test('does not label the closing event as needing attention', async () => {
+  const closingEvent = buildStatusEvent({ status: 'exception' });
+
+  await renderDetail({ status: 'exception', closedAt: closingEvent.at, events: [closingEvent] });
+
+  expect(screen.queryByText('Needs attention')).not.toBeOnTheScreen();
+});
+
+test('opens the pickup pass from the notice of a waiting package', async () => {
+  const { onNavigate } = await renderDetail({ status: 'ready_for_pickup' });
+
+  await pressButton(/Waiting for you/);
+
+  expect(onNavigate).toHaveBeenCalledWith('PickupPass', undefined);
+});

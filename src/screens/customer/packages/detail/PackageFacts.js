@@ -2,6 +2,7 @@ import { Card } from '../../../../components/base/Card';
 import { DetailRow } from '../../../../components/base/DetailRow';
 import { Text } from '../../../../components/base/Text';
 import { Section } from '../../../../components/layout/Section';
+import { Stack } from '../../../../components/layout/Stack';
 import { MODES, ORIGINS } from '../../../../constants/services';
 import { formatNumber, formatParcelTitle, formatVolume } from '../../../../utils/format';
 
@@ -22,7 +23,12 @@ export function PackageFacts({ parcel }) {
   return (
     <Section title="Details">
       <Card>
-        <Text variant="label">{formatParcelTitle(parcel)}</Text>
+        <Stack gap="none">
+          <Text variant="label">{formatParcelTitle(parcel)}</Text>
+          <Text selectable variant="secondary" color="textMuted">
+            Tracking number {parcel.trackingNumber}
+          </Text>
+        </Stack>
         {facts.map((fact) => (
           <DetailRow key={fact.label} {...fact} />
         ))}

@@ -4,7 +4,7 @@ import { Text } from '../../../../components/base/Text';
 import { Touchable } from '../../../../components/base/Touchable';
 import { Header } from '../../../../components/layout/Header';
 import { RoutePicture } from '../../../../components/packages/RoutePicture';
-import { sizes, spacing } from '../../../../styles/theme';
+import { sizes } from '../../../../styles/theme';
 import { copyText } from '../../../../utils/copyText';
 import { formatParcelTitle } from '../../../../utils/format';
 import { PinButton } from './PinButton';
@@ -18,7 +18,13 @@ export function PackageHeader({ parcel }) {
         style={styles.copyButton}
         onPress={() => copyText(trackingNumber, 'Tracking number')}
       >
-        <Text variant="secondary" color="onHeaderMuted" align="center" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="secondary"
+          color="onHeaderMuted"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.4}
+        >
           {trackingNumber}
         </Text>
         <Icon name="copy-outline" size={15} color="onHeaderMuted" />
@@ -34,7 +40,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
     maxWidth: '100%',
     minHeight: sizes.target,
-    marginTop: -spacing.xl,
+    marginTop: -22,
     marginBottom: -20,
     alignSelf: 'center',
     flexDirection: 'row',

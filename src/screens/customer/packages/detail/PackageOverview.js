@@ -16,13 +16,17 @@ import { AnnotationSheet } from './AnnotationSheet';
 export function PackageOverview({ parcel }) {
   const [isEditing, setIsEditing] = useState(false);
   const { tags, note } = parcel;
+  const chargePlaceholder = parcel.receivedAt ? 'Unavailable' : 'On arrival';
   return (
     <Card>
       <Row wrap align="flex-start">
         <Stat label="Weight" value={formatWeight(parcel.weightLb) || 'On arrival'} />
         <Stat label="Declared value" value={formatUsd(parcel.declaredValueUsd) || 'Not given'} />
         {!parcel.closedAt && (
-          <Stat label="Est. charge" value={formatJmd(parcel.estimatedChargeJmd) || 'Unavailable'} />
+          <Stat
+            label="Est. charge"
+            value={formatJmd(parcel.estimatedChargeJmd) || chargePlaceholder}
+          />
         )}
       </Row>
       <Divider />

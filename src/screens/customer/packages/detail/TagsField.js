@@ -1,5 +1,4 @@
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../../components/base/Button';
 import { Chip } from '../../../../components/base/Chip';
 import { Field } from '../../../../components/form/Field';
@@ -48,7 +47,7 @@ export function TagsField({ form }) {
         onSubmitEditing={addTypedTags}
         suffix={Boolean(newTag) && <Button variant="link" title="Add" onPress={addTypedTags} />}
       />
-      <Row wrap gap="sm" style={styles.chips}>
+      <Row wrap gap="sm" style={{ rowGap: 0 }}>
         {tags.map((tag) => (
           <Chip
             key={tag}
@@ -72,5 +71,3 @@ export function TagsField({ form }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

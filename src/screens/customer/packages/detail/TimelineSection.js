@@ -24,13 +24,14 @@ function WarehousePhotoButton({ photoUrl }) {
   );
 }
 
-export function TimelineSection({ parcel: { events, origin, photoUrl } }) {
+export function TimelineSection({ parcel: { events, origin, closedAt, photoUrl } }) {
   const receiptEvent = events.find(({ status }) => status === 'received_warehouse');
   return (
     <Section title="Timeline">
       <Timeline
         events={events}
         origin={origin}
+        closedAt={closedAt}
         renderAction={(event) =>
           event === receiptEvent && photoUrl && <WarehousePhotoButton photoUrl={photoUrl} />
         }

@@ -3,6 +3,7 @@ import { ORIGINS } from '../../../../constants/services';
 import {
   formatDate,
   formatDateTime,
+  formatHours,
   formatRelativeDay,
   joinDetails,
 } from '../../../../utils/format';
@@ -61,7 +62,7 @@ function buildTransitNotice({ status, origin, readyWindow, expectedArrivalDate }
   return null;
 }
 
-function buildHandoverNotice({ status, delivery, branch, recipientName, events }) {
+function buildHandoverNotice({ status, delivery, branch, recipientName, events }, onShowPass) {
   if (status === 'delivered') {
     return {
       tone: 'success',
@@ -78,7 +79,8 @@ function buildHandoverNotice({ status, delivery, branch, recipientName, events }
       tone: 'success',
       icon: 'storefront',
       title: `Waiting for you at ${branch.name}`,
-      message: branch.hours,
+      message: formatHours(branch.hours),
+      onPress: onShowPass,
     };
   }
   return null;
@@ -87,10 +89,11 @@ function buildHandoverNotice({ status, delivery, branch, recipientName, events }
 /**
  * Returns Banner props for what blocks a package, or else for what happens to it next.
  * @param {import('../../../../services/schema').Package} parcel
+ * @param {() => void} onShowPass Called by the notice of a package that waits at its branch.
  */
-export function buildNotices(parcel) {
+export function buildNotices(parcel, onShowPass) {
   const sideStateNotice = buildSideStateNotice(parcel);
   const progressNotice =
-    !sideStateNotice && (buildHandoverNotice(parcel) ?? buildTransitNotice(parcel));
+    !sideStateNotice && (buildHandoverNotice(parcel, onShowPass) ?? buildTransitNotice(parcel));
   return [sideStateNotice, buildInvoiceNotice(parcel), progressNotice].filter(Boolean);
 }
