@@ -7,12 +7,14 @@ import {
 } from './customerData';
 import { createSceneDefiner } from './harness/defineScene';
 import { pressButton, pressTab, waitForText } from './harness/steps';
+import { openPackage } from './openPackage';
 
+const defineDemoScene = createSceneDefiner({ getAccount: getDemoCustomer });
 const defineScene = createSceneDefiner({ getAccount: createReadyCustomer });
 
 const openBooking = ({ page }) => pressButton(page, 'Schedule delivery');
 
-defineScene('booking', openBooking, { getAccount: getDemoCustomer });
+defineDemoScene('booking', openBooking);
 defineScene('booking-loading', openBooking, { hold: '/delivery-options' });
 defineScene('booking-error', openBooking, { fail: '/delivery-options' });
 defineScene('booking-empty', openBooking, { getAccount: createEmptyCustomer });
@@ -65,3 +67,19 @@ defineScene('my-delivery-failed', async (scene) => {
   await staff.api.post(actionsPath, { action: 'fail', reason: 'Nobody was home' });
   await waitForText(page, 'Book again');
 });
+
+async function openPastDelivery({ page, capture }) {
+  await openDeliveries({ page });
+  await pressTab(page, 'Past');
+  await capture('list');
+  await pressButton(page, 'Received by');
+}
+
+async function openDeliveryFromPackage({ page }) {
+  await openPackage(page, 'Desk lamp');
+  await pressButton(page, 'View delivery');
+}
+
+defineDemoScene('my-delivery-delivered', openPastDelivery);
+defineDemoScene('my-delivery-loading', openDeliveryFromPackage, { hold: '/delivery-requests/*' });
+defineDemoScene('my-delivery-error', openDeliveryFromPackage, { fail: '/delivery-requests/*' });

@@ -42,18 +42,18 @@ defineScene('package-long-text', ({ page }) => openPackage(page, 'Stainless'), {
   getAccount: createLongTextCustomer,
 });
 
-defineScene('package-prealerted', async ({ page, account, capture }) => {
+defineScene('package-deleted', async ({ page, account, capture }) => {
   const parcel = await createPreAlert(account);
   await openPackage(page, parcel.trackingNumber);
-  await capture('content');
+  await capture('before');
   await pressButton(page, 'Delete pre-alert');
-  await capture('delete-dialog');
+  await capture('dialog');
   await pressButton(page, 'Keep it');
   await account.api.delete(`/pre-alerts/${parcel.id}`);
   await waitForText(page, 'no longer here');
 });
 
-defineScene('package-side-state', async ({ page, account, staff, admin, capture }) => {
+defineScene('package-closed', async ({ page, account, staff, admin, capture }) => {
   const parcel = await receivePackage(staff, account);
   await setStatus(staff, parcel, 'on_hold', { note: 'It needs an import permit.' });
   await openPackage(page, parcel.trackingNumber);

@@ -4,6 +4,7 @@ import { createPreAlert } from '../support/packages';
 import { createEmptyCustomer, getDemoCustomer, LONG_DESCRIPTION } from './customerData';
 import { createSceneDefiner } from './harness/defineScene';
 import { pressButton, pressTab, waitForText } from './harness/steps';
+import { openPackage } from './openPackage';
 
 const MESSAGES_PATH = '/support-threads/*/messages';
 
@@ -21,7 +22,7 @@ defineScene('support-error', openSupport, { fail: MESSAGES_PATH });
 defineScene('support-empty', openSupport);
 defineScene('support-offline', openSupport, { offline: true });
 
-defineScene('support-send-failed', async ({ page, account, staff, capture }) => {
+defineScene('support-delete-dialog', async ({ page, account, staff, capture }) => {
   const parcel = await createPreAlert(account, { description: LONG_DESCRIPTION });
   const path = MESSAGES_PATH.replace('*', account.user.id);
   const question = { file: buildPhoto(), text: 'Is the corner dented?', packageId: parcel.id };
@@ -29,9 +30,18 @@ defineScene('support-send-failed', async ({ page, account, staff, capture }) => 
   await account.api.upload(path, { clientId: randomUUID(), ...question });
   await staff.api.upload(path, { clientId: randomUUID(), ...answer });
   await pressTab(page, 'Support');
-  await capture('before');
+  await capture('attachments');
   await page.route(`**${path}`, (route) => route.abort());
   await page.getByRole('textbox', { name: 'Message' }).fill('Thank you');
   await pressButton(page, /^Send$/);
   await waitForText(page, 'Retry');
+  await capture('send-failed');
+  await pressButton(page, 'Delete');
+});
+
+defineScene('support-file-sheet', async ({ page, account, capture }) => {
+  await openPackage(page, (await createPreAlert(account)).trackingNumber);
+  await pressButton(page, 'Ask about this package');
+  await capture('before');
+  await pressButton(page, 'Attach a file');
 });

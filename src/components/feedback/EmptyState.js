@@ -36,7 +36,11 @@ export function EmptyState({
         </Text>
       )}
       {Boolean(actionLabel) && (
-        <Button title={actionLabel} style={styles.action} onPress={onAction} />
+        <Button
+          title={actionLabel}
+          style={[styles.action, isShort && styles.shortAction]}
+          onPress={onAction}
+        />
       )}
       {children}
     </View>
@@ -52,7 +56,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  shortContainer: { paddingVertical: 0 },
+  shortContainer: { gap: spacing.xs, paddingTop: 0 },
   title: { marginTop: spacing.sm },
   action: { marginTop: spacing.lg, maxWidth: '100%' },
+  shortAction: { marginTop: spacing.xs },
 });

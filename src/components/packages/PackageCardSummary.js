@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../styles/theme';
 import { formatJmd, formatParcelSize, formatRecency, formatUsd } from '../../utils/format';
 import { Pill } from '../base/Pill';
 import { Text } from '../base/Text';
@@ -16,7 +17,7 @@ export function PackageCardSummary({ parcel }) {
       <StatusPill parcel={parcel} />
       {parcel.needsInvoice && <Pill label="Invoice needed" tone="warning" />}
       {deliveredAt && (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.date}>
           {formatRecency(deliveredAt)}
         </Text>
       )}
@@ -29,4 +30,7 @@ export function PackageCardSummary({ parcel }) {
   );
 }
 
-const styles = StyleSheet.create({ figures: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({
+  date: { marginLeft: spacing.xs },
+  figures: { marginLeft: 'auto' },
+});

@@ -30,7 +30,7 @@ export function DeliveryBookedScreen({ navigation, route }) {
     >
       <SuccessSummary
         title="Delivery requested"
-        message="We’ll let you know when it’s confirmed, and when the driver sets off."
+        message="We’ll tell you when it’s confirmed, and when the driver sets off."
       />
       <ListCard>
         <ListRow

@@ -6,7 +6,7 @@ const ACTIVE_BANNERS = {
     tone: 'info',
     icon: 'time',
     title: 'We have your request',
-    message: 'We’ll let you know as soon as it’s confirmed.',
+    message: 'We’ll tell you as soon as it’s confirmed.',
   },
   scheduled: {
     tone: 'violet',

@@ -19,7 +19,7 @@ export function NotificationSettingsScreen() {
         <PushSettingRow
           name="statusPushEnabled"
           title="Package updates"
-          subtitle="Arrivals, invoices, customs and deliveries"
+          subtitle="From arrival to delivery"
           icon="cube-outline"
           tone="success"
           disabled={!isOnline}

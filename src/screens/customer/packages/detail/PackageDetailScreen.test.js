@@ -152,3 +152,9 @@ test('opens the pickup pass from the notice of a waiting package', async () => {
 
   expect(onNavigate).toHaveBeenCalledWith('PickupPass', undefined);
 });
+
+test('says that a submitted invoice is being checked', async () => {
+  await renderDetail({ status: 'customs', invoiceStatus: 'submitted' });
+
+  expect(screen.getByText('We’re checking your invoice')).toBeOnTheScreen();
+});

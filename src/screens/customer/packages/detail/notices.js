@@ -43,6 +43,12 @@ function buildInvoiceNotice({ needsInvoice, acceptsUploads, invoiceStatus, invoi
   return { tone: 'warning', icon: 'document-text', title: 'Invoice needed', message };
 }
 
+function buildReviewNotice({ invoiceStatus }) {
+  if (invoiceStatus !== 'submitted') return null;
+  const message = 'We’ll tell you if customs needs anything else.';
+  return { icon: 'document-text', title: 'We’re checking your invoice', message };
+}
+
 function buildTransitNotice({ status, origin, readyWindow, expectedArrivalDate }) {
   if (status === 'prealerted') {
     const message = `We’ll tell you when it reaches our ${ORIGINS[origin].warehouse} warehouse.`;
@@ -94,6 +100,9 @@ function buildHandoverNotice({ status, delivery, branch, recipientName, events }
 export function buildNotices(parcel, onShowPass) {
   const sideStateNotice = buildSideStateNotice(parcel);
   const progressNotice =
-    !sideStateNotice && (buildHandoverNotice(parcel, onShowPass) ?? buildTransitNotice(parcel));
+    !sideStateNotice &&
+    (buildHandoverNotice(parcel, onShowPass) ??
+      buildTransitNotice(parcel) ??
+      buildReviewNotice(parcel));
   return [sideStateNotice, buildInvoiceNotice(parcel), progressNotice].filter(Boolean);
 }
