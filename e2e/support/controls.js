@@ -1,0 +1,11 @@
+/** A string `name` matches the whole accessible name. */
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** @param {Record<string, string>} textByLabel */
+export async function fillFields(page, textByLabel) {
+  for (const [name, text] of Object.entries(textByLabel)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+}
