@@ -12,7 +12,11 @@ async function openMenuItem(page, name) {
   await pressButton(page, name);
 }
 
-test('a deletion request shows in the admin’s list and is completed there', async ({ openApp, admin, customer }) => {
+test('a deletion request shows in the admin’s list and is completed there', async ({
+  openApp,
+  admin,
+  customer,
+}) => {
   await customer.api.post('/me/deletion-request');
   const page = await openApp(admin);
   await openMenuItem(page, /^Deletion requests/);
@@ -46,12 +50,20 @@ test('the sample estimate follows the unsaved rates', async ({ openApp, admin })
   await openMenuItem(page, /^Rates/);
   await pressButton(page, 'Set new rates');
 
-  await fillFields(page, { 'First lb': '1,000', 'Each extra lb': '600', Handling: '250', 'Duty rate': '0' });
+  await fillFields(page, {
+    'First lb': '1,000',
+    'Each extra lb': '600',
+    Handling: '250',
+    'Duty rate': '0',
+  });
 
   await expect(page.getByText('J$3,050').last()).toBeInViewport();
 });
 
-test('a deactivated branch is stored, and its customer moves to the replacement', async ({ openApp, admin }) => {
+test('a deactivated branch is stored, and its customer moves to the replacement', async ({
+  openApp,
+  admin,
+}) => {
   const [replacement] = (await admin.api.get('/branches')).items;
   const branch = await admin.api.post('/branches', {
     name: `Yallahs ${randomUUID().slice(0, 8)}`,
@@ -82,7 +94,11 @@ test('an added staff member can sign in', async ({ openApp, admin }) => {
   await openMenuItem(page, /^Staff accounts/);
 
   await pressButton(page, 'Add a staff member');
-  await fillFields(page, { 'Full name': 'Andre Reid', 'E-mail': login.email, 'First password': login.password });
+  await fillFields(page, {
+    'Full name': 'Andre Reid',
+    'E-mail': login.email,
+    'First password': login.password,
+  });
   await pressButton(page, 'Create account');
 
   await expect(page.getByRole('button', { name: login.email })).toBeVisible();

@@ -13,7 +13,10 @@ const BRANCH_PATH = `/branches/${BRANCH.id}`;
 async function renderDeactivation() {
   const otherBranch = buildBranch({ id: 'branch-2', name: 'Portmore' });
   apiMock.onGet('/branches').reply(200, buildPage([BRANCH, otherBranch]));
-  await renderScreen(BranchFormScreen, { user: buildStaffUser({ role: 'admin' }), params: { branch: BRANCH } });
+  await renderScreen(BranchFormScreen, {
+    user: buildStaffUser({ role: 'admin' }),
+    params: { branch: BRANCH },
+  });
   fireEvent(await screen.findByLabelText('Active'), 'valueChange', false);
   await waitFor(() => expect(screen.queryByText(/no other active branch/)).not.toBeOnTheScreen());
 }
@@ -25,12 +28,16 @@ test('deactivates a branch with its replacement', async () => {
 
   await pressButton('Save branch');
 
-  expect(getRequestBodies('put', BRANCH_PATH)).toMatchObject([{ active: false, replacementBranchId: 'branch-2' }]);
+  expect(getRequestBodies('put', BRANCH_PATH)).toMatchObject([
+    { active: false, replacementBranchId: 'branch-2' },
+  ]);
 });
 
 test('shows a missing replacement beside its field', async () => {
   const message = 'Choose an open branch.';
-  apiMock.onPut(BRANCH_PATH).reply(422, { code: 'invalid_fields', message, fields: { replacementBranchId: message } });
+  apiMock
+    .onPut(BRANCH_PATH)
+    .reply(422, { code: 'invalid_fields', message, fields: { replacementBranchId: message } });
   await renderDeactivation();
 
   await pressButton('Save branch');

@@ -8,6 +8,7 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { Stack } from '../../../components/layout/Stack';
 import { useAllBranches } from '../../../hooks/branches';
+import { formatHours } from '../../../utils/formatHours';
 import { SummaryCard } from '../SummaryCard';
 
 const ACTIVE_STATUS = { label: 'Active', tone: 'success' };
@@ -28,7 +29,7 @@ export function BranchListScreen({ navigation }) {
         onPress={() => navigation.navigate('BranchForm', { branch })}
       >
         <Stack gap="sm">
-          <IconText icon="time-outline">{branch.hours}</IconText>
+          <IconText icon="time-outline">{formatHours(branch.hours)}</IconText>
           <IconText icon="call-outline">{branch.contactLabel}</IconText>
         </Stack>
       </SummaryCard>

@@ -9,7 +9,9 @@ import { BranchListScreen } from './BranchListScreen';
 test('opens an inactive branch in the editor', async () => {
   const branch = buildBranch({ active: false });
   apiMock.onGet('/branches', { params: { includeInactive: true } }).reply(200, buildPage([branch]));
-  const { onNavigate } = await renderScreen(BranchListScreen, { user: buildStaffUser({ role: 'admin' }) });
+  const { onNavigate } = await renderScreen(BranchListScreen, {
+    user: buildStaffUser({ role: 'admin' }),
+  });
 
   await pressButton(/Inactive/);
 

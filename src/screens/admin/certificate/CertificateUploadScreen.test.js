@@ -6,7 +6,8 @@ import { pressButton } from '../../../testing/interactions';
 import { renderScreen } from '../../../testing/renderScreen';
 import { CertificateUploadScreen } from './CertificateUploadScreen';
 
-const renderUpload = () => renderScreen(CertificateUploadScreen, { user: buildStaffUser({ role: 'admin' }) });
+const renderUpload = () =>
+  renderScreen(CertificateUploadScreen, { user: buildStaffUser({ role: 'admin' }) });
 
 test('asks for the validity date and the file', async () => {
   await renderUpload();

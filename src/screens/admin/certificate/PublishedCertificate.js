@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { NoticeCard } from '../../../components/account/NoticeCard';
 import { IconTile } from '../../../components/base/IconTile';
 import { PDF_MIME_TYPE } from '../../../components/files/fileTypes';
-import { formatDateWithYear, formatFileSize, joinDetails } from '../../../utils/format';
+import { formatDateWithYear } from '../../../utils/format';
 import { SummaryCard } from '../SummaryCard';
 
 /** @param {{ certificate: import('../../../services/schema').Certificate | null }} props */
@@ -19,16 +19,13 @@ export function PublishedCertificate({ certificate }) {
     );
   }
 
-  const { fileUrl, isExpired, validUntil, uploadedAt, sizeBytes } = certificate;
+  const { fileUrl, isExpired, validUntil, uploadedAt } = certificate;
   const file = { title: 'Florida tax certificate', fileUrl, mimeType: PDF_MIME_TYPE };
   return (
     <SummaryCard
       leading={<IconTile icon="ribbon-outline" tone={isExpired ? 'danger' : 'success'} />}
       title={`${isExpired ? 'Expired after' : 'Valid until'} ${formatDateWithYear(validUntil)}`}
-      subtitle={joinDetails(
-        `Uploaded ${formatDateWithYear(uploadedAt)}`,
-        formatFileSize(sizeBytes),
-      )}
+      subtitle={`Uploaded ${formatDateWithYear(uploadedAt)}`}
       onPress={() => navigation.navigate('FileViewer', file)}
     />
   );

@@ -9,10 +9,15 @@ import { RateCardFormScreen } from './RateCardFormScreen';
 
 async function renderForm(overrides) {
   const card = buildRateCard({ effectiveFrom: '2027-01-08', ...overrides });
-  apiMock.onGet(/rate-cards/).reply(200, buildPage([buildRateCard({ effectiveFrom: '2027-01-01' })]));
+  apiMock
+    .onGet(/rate-cards/)
+    .reply(200, buildPage([buildRateCard({ effectiveFrom: '2027-01-01' })]));
   apiMock.onPost('/rate-cards/sample-estimate').reply(200, buildEstimate());
   apiMock.onPost('/rate-cards').reply(201, card);
-  await renderScreen(RateCardFormScreen, { user: buildStaffUser({ role: 'admin' }), params: { card } });
+  await renderScreen(RateCardFormScreen, {
+    user: buildStaffUser({ role: 'admin' }),
+    params: { card },
+  });
   await screen.findAllByText('J$7,340');
 }
 

@@ -32,7 +32,10 @@ export function RateHistoryCard({ card, onPress }) {
       <Divider />
       <Row wrap align="flex-start">
         {fields.map(({ name, label, prefix = '', suffix = '' }) => (
-          <View key={name} style={{ width: '30%', minWidth: MIN_COLUMN_WIDTH * fontScale }}>
+          <View
+            key={name}
+            style={{ flexGrow: 1, width: '30%', minWidth: MIN_COLUMN_WIDTH * fontScale }}
+          >
             <Stat label={label} value={`${prefix}${formatNumber(card[name])}${suffix}`} />
           </View>
         ))}

@@ -10,7 +10,11 @@ const ACCOUNT = { fullName: 'Andre Reid', email: 'andre@example.com', password: 
 async function renderFilledForm() {
   await renderScreen(StaffAccountFormScreen, { user: buildStaffUser({ role: 'admin' }) });
   await screen.findByLabelText('Full name');
-  fillFields({ 'Full name': ACCOUNT.fullName, 'E-mail': ACCOUNT.email, 'First password': ACCOUNT.password });
+  fillFields({
+    'Full name': ACCOUNT.fullName,
+    'E-mail': ACCOUNT.email,
+    'First password': ACCOUNT.password,
+  });
 }
 
 test('creates an account with the chosen role', async () => {
@@ -25,7 +29,9 @@ test('creates an account with the chosen role', async () => {
 
 test('shows a duplicate e-mail beside its field', async () => {
   const message = 'This e-mail already has an account.';
-  apiMock.onPost('/staff').reply(422, { code: 'invalid_fields', message, fields: { email: message } });
+  apiMock
+    .onPost('/staff')
+    .reply(422, { code: 'invalid_fields', message, fields: { email: message } });
   await renderFilledForm();
 
   await pressButton('Create account');

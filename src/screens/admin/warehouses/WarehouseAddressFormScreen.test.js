@@ -10,17 +10,23 @@ const ADDRESS_PATH = '/warehouse-addresses/usa-air';
 async function renderEmptyAddress() {
   const address = { id: 'usa-air', origin: 'USA', mode: 'air', lines: [], labels: [], notes: '' };
   apiMock.onPut(ADDRESS_PATH).reply(200, address);
-  await renderScreen(WarehouseAddressFormScreen, { user: buildStaffUser({ role: 'admin' }), params: { address } });
+  await renderScreen(WarehouseAddressFormScreen, {
+    user: buildStaffUser({ role: 'admin' }),
+    params: { address },
+  });
   await screen.findByLabelText('Address line 1');
 }
 
-test.each(['{ACCOUNT}', '{ account }', '｛Account｝'])('previews %s as an account number', async (placeholder) => {
-  await renderEmptyAddress();
+test.each(['{ACCOUNT}', '{ account }', '｛Account｝'])(
+  'previews %s as an account number',
+  async (placeholder) => {
+    await renderEmptyAddress();
 
-  fillFields({ 'Address line 2': `Unit ${placeholder}` });
+    fillFields({ 'Address line 2': `Unit ${placeholder}` });
 
-  expect(await screen.findByText('Unit SJ123456')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Unit SJ123456')).toBeOnTheScreen();
+  },
+);
 
 test('refuses an address without {ACCOUNT}', async () => {
   await renderEmptyAddress();

@@ -34,9 +34,7 @@ export function WarehouseAddressesScreen({ navigation }) {
 
   return (
     <Screen
-      header={
-        <Header back title="Warehouse addresses" subtitle="What customers enter at checkout" />
-      }
+      header={<Header back title="Warehouse addresses" />}
       updatedAt={query.dataUpdatedAt}
       onRefresh={query.refetch}
     >

@@ -11,13 +11,13 @@ const INITIAL_LINES = {
     { label: 'Full name', text: '{NAME}' },
     { label: 'Address line 1', text: '', placeholder: 'Number and street' },
     { label: 'Address line 2', text: 'Suite {ACCOUNT}' },
-    { label: 'City, state, ZIP', text: '', placeholder: 'For example: Miami, FL 33166' },
+    { label: 'City, state, ZIP', text: '', placeholder: 'City, FL and ZIP code' },
   ],
   CN: [
     { label: 'Recipient', text: '{NAME} {ACCOUNT}' },
-    { label: 'Phone', text: '', placeholder: 'The warehouse’s number' },
+    { label: 'Phone', text: '', placeholder: 'Warehouse phone' },
     { label: 'Province, city, district', text: '', placeholder: 'In Chinese' },
-    { label: 'Street', text: '', placeholder: 'Street and number, in Chinese' },
+    { label: 'Street', text: '', placeholder: 'In Chinese' },
     { label: 'Postal code', text: '', placeholder: 'Six digits' },
   ],
 };

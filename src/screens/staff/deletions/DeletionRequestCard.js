@@ -29,12 +29,13 @@ export function DeletionRequestCard({ request }) {
         <ListRow
           leading={<Avatar name={fullName} tone={isOverdue ? 'danger' : 'info'} />}
           title={fullName}
-          subtitle={joinDetails(request.accountNumber, request.email)}
+          subtitle={request.email}
           onPress={openCustomer}
         />
         <Divider />
       </Stack>
       <Row wrap>
+        <Stat label="Account" value={request.accountNumber} />
         <Stat label="Requested" value={formatDate(request.requestedAt)} />
         <Stat label="Due" value={formatDate(request.dueDate)} />
         {isOverdue && <Pill tone="danger" icon="alarm-outline" label="Overdue" />}

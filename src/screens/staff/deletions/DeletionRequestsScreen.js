@@ -14,7 +14,7 @@ export function DeletionRequestsScreen({ navigation }) {
   const query = useDeletionRequests();
   return (
     <Screen
-      header={<Header back title="Deletion requests" subtitle="Complete each within 30 days" />}
+      header={<Header back title="Deletion requests" subtitle="Due within 30 days" />}
       scroll={false}
       updatedAt={query.dataUpdatedAt}
     >
