@@ -26,5 +26,6 @@ export function InvoiceFile({ file }) {
 }
 
 const styles = StyleSheet.create({
-  expandButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  // At the top, because an invoice's total is usually at the bottom right.
+  expandButton: { position: 'absolute', right: spacing.sm, top: spacing.sm },
 });

@@ -19,11 +19,19 @@ const REASON_OPTIONS = [
   OTHER_REASON,
 ].map((label) => ({ value: label, label }));
 
+const REASON_RULES = {
+  deps: 'note',
+  validate: (reason, { note }) =>
+    reason !== '' || note.trim() !== '' || 'Choose a reason or type one.',
+};
+
 // The server's limit of 500 characters also covers the chosen reason.
 const MAX_NOTE_LENGTH = 450;
 const NOTE_RULES = {
   maxLength: { value: MAX_NOTE_LENGTH, message: `Use ${MAX_NOTE_LENGTH} characters or fewer.` },
-  validate: (_note, values) => formatReason(values) !== '' || 'Choose a reason or type one.',
+  deps: 'reason',
+  validate: (note, { reason }) =>
+    reason !== OTHER_REASON || note.trim() !== '' || 'Type the reason.',
 };
 
 /**
@@ -78,7 +86,7 @@ export function RejectionSheet({ visible, parcel, reviewMutation, onClose, onRej
         name="reason"
         label="Reason"
         options={REASON_OPTIONS}
-        rules={{ deps: 'note' }}
+        rules={REASON_RULES}
       />
       <TextField
         multiline

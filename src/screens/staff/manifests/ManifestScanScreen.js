@@ -31,7 +31,7 @@ export function ManifestScanScreen({ navigation, route }) {
       back
       title="Scan boxes"
       subtitle={
-        manifest && joinDetails(manifest.reference, formatCount(manifest.packageCount, 'package'))
+        manifest && joinDetails(formatCount(manifest.packageCount, 'package'), manifest.reference)
       }
     >
       <Scanner onScan={addBarcode} />

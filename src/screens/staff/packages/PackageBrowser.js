@@ -9,6 +9,7 @@ import { Scanner } from '../../../components/scanner/Scanner';
 import { ScanSearchField } from '../../../components/scanner/ScanSearchField';
 import { useBatchListener } from '../../../hooks/batches';
 import { useStaffPackageList } from '../../../hooks/staffPackages';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { usePackageSelection } from '../../../hooks/usePackageSelection';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { formatNumber } from '../../../utils/format';
@@ -38,6 +39,12 @@ export function PackageBrowser({ title, back = false, baseFilter = {}, initialMo
     selection.clearSelection();
     setMode('browsing');
   }
+
+  // A list that opened for selecting closes at once while nothing is selected.
+  useBackButton(
+    isSelecting && (initialMode === 'browsing' || selection.selectedIds.length > 0),
+    stopSelecting,
+  );
 
   // A batch of other packages, sent from another screen, leaves this selection alone.
   useBatchListener(({ packageIds }) => {
