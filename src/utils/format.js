@@ -134,8 +134,3 @@ export function formatElapsed(value) {
   const unit = ['day', 'hour'].find((candidate) => now.diff(value, candidate) > 0) ?? 'minute';
   return formatCount(Math.max(now.diff(value, unit), 1), unit);
 }
-
-/** Starts a new line after each time range of a branch's `hours`, which is free text. */
-export function formatHours(hours) {
-  return hours.replace(/([AP]M)[,;]\s*/gi, '$1\n');
-}

@@ -22,6 +22,8 @@ test.each([
   ['At China warehouse', { status: 'received_warehouse', origin: 'CN' }],
   ['Closed', { status: 'exception', mainStatus: 'customs', closedAt: '2027-01-08T10:00:00Z' }],
   ['Invoice needed', { needsInvoice: true }],
+  ['Value US$49.99', { status: 'prealerted', declaredValueUsd: 49.99 }],
+  ['21 Dec 2020', { status: 'delivered', events: [{ at: '2020-12-21T18:00:00Z' }] }],
   ['UPS package', { description: '' }],
   ['3.2 lb · J$2,600', { weightLb: 3.2, estimatedChargeJmd: 2600 }],
 ])('shows %j for %j', async (expected, overrides) => {

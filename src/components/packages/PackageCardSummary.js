@@ -9,7 +9,9 @@ import { StatusPill } from './StatusPill';
 /** The last row of a PackageCard: status, size and charge. A pre-alert shows its value instead. */
 export function PackageCardSummary({ parcel }) {
   const measure =
-    parcel.status === 'prealerted' ? formatUsd(parcel.declaredValueUsd) : formatParcelSize(parcel);
+    parcel.status === 'prealerted' && parcel.declaredValueUsd
+      ? `Value ${formatUsd(parcel.declaredValueUsd)}`
+      : formatParcelSize(parcel);
   const charge = formatJmd(parcel.estimatedChargeJmd);
   const deliveredAt = parcel.status === 'delivered' && parcel.events.at(-1).at;
   return (

@@ -3,8 +3,9 @@ import { ListCard } from '../../../../components/base/ListCard';
 import { ListRow } from '../../../../components/base/ListRow';
 import { Section } from '../../../../components/layout/Section';
 import { DELIVERY_STATUSES } from '../../../../constants/deliveryStatus';
+import { formatHours } from '../../../../utils/formatHours';
 import { isSentToAddress } from '../../../../utils/parcelDestination';
-import { formatHours, joinDetails } from '../../../../utils/format';
+import { joinDetails } from '../../../../utils/format';
 import { PACKAGE_ACTIONS } from './nextAction';
 import { formatDeliverySlot } from './notices';
 

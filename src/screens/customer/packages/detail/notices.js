@@ -3,10 +3,10 @@ import { ORIGINS } from '../../../../constants/services';
 import {
   formatDate,
   formatDateTime,
-  formatHours,
   formatRelativeDay,
   joinDetails,
 } from '../../../../utils/format';
+import { formatHours } from '../../../../utils/formatHours';
 
 /** `Tomorrow, afternoon` */
 export function formatDeliverySlot({ slotDate, slotWindow }) {
