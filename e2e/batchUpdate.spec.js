@@ -1,9 +1,5 @@
-import {
-  openManifest,
-  openStaffPackage,
-  pressButton,
-  submitStatus,
-} from './support/customsScreens';
+import { pressButton } from './support/controls';
+import { openManifest, openStaffPackage, submitStatus } from './support/customsScreens';
 import { expect, test } from './support/fixtures';
 import { createManifest } from './support/manifests';
 import { receivePackage, setStatus, uploadInvoice } from './support/packages';

@@ -1,4 +1,5 @@
-import { pressButton, submitStatus } from './support/customsScreens';
+import { pressButton } from './support/controls';
+import { submitStatus } from './support/customsScreens';
 import { chooseDate, chooseFile, scanBarcode } from './support/device';
 import { buildPdf } from './support/files';
 import { expect, test } from './support/fixtures';

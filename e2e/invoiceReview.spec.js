@@ -1,4 +1,5 @@
-import { openStaffPackage, pressButton } from './support/customsScreens';
+import { pressButton } from './support/controls';
+import { openStaffPackage } from './support/customsScreens';
 import { expect, test } from './support/fixtures';
 import { approveInvoice, receivePackage, uploadInvoice } from './support/packages';
 

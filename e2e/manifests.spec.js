@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { openManifest, pressButton } from './support/customsScreens';
+import { pressButton } from './support/controls';
+import { openManifest } from './support/customsScreens';
 import { expect, test } from './support/fixtures';
 import { createManifest } from './support/manifests';
 import { generateTrackingNumber, receivePackage } from './support/packages';

@@ -1,7 +1,4 @@
-/** A string `name` matches exactly; a row with a subtitle needs a regular expression. */
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './controls';
 
 /** Opens a manifest from the Today screen. */
 export async function openManifest(page, { reference }) {
