@@ -3,6 +3,7 @@ const MAX_TIMER_DELAY_MS = 2000;
 /** Disables long timers and request timeouts, so that a toast or a skeleton lasts for every variant. */
 export function disableTimeouts(page) {
   return page.addInitScript((maxDelayMs) => {
+    if (window !== window.top) return;
     const { setTimeout } = window;
     window.setTimeout = (callback, delayMs, ...args) =>
       delayMs > maxDelayMs ? 0 : setTimeout(callback, delayMs, ...args);

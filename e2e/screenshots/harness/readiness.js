@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 const STABLE_FRAME_COUNT = 4;
 const MIN_DRAWN_PDF_BRIGHTNESS = 128;
+const PDF_TIMEOUT_MS = 90_000;
 
 /** Waits for consecutive frames in which the DOM does not change and no finite animation runs. */
 export function waitForStableLayout(page) {
@@ -26,6 +27,7 @@ export async function waitForContent(page, { waitForResponses, allowLoading }) {
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   }
   await waitForResponses();
+  await waitForPdfFrames(page);
 }
 
 /** Returns the mean of the green channel of `locator`'s pixels, from 0 to 255. */
@@ -43,6 +45,8 @@ async function measureBrightness(locator) {
 /** Chromium's PDF frame is dark until it has drawn a page, and emits no event when it has. */
 export async function waitForPdfFrames(page) {
   for (const frame of await page.getByTitle('PDF document').filter({ visible: true }).all()) {
-    await expect.poll(() => measureBrightness(frame)).toBeGreaterThan(MIN_DRAWN_PDF_BRIGHTNESS);
+    await expect
+      .poll(() => measureBrightness(frame), { timeout: PDF_TIMEOUT_MS })
+      .toBeGreaterThan(MIN_DRAWN_PDF_BRIGHTNESS);
   }
 }

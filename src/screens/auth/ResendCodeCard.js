@@ -3,6 +3,7 @@ import { Card } from '../../components/base/Card';
 import { Text } from '../../components/base/Text';
 import { Stack } from '../../components/layout/Stack';
 import { useRequestResetCode } from '../../hooks/auth';
+import { getErrorMessage } from '../../services/apiError';
 import { showErrorToast, showSuccessToast } from '../../utils/toast';
 
 export function ResendCodeCard({ email }) {
@@ -13,7 +14,7 @@ export function ResendCodeCard({ email }) {
       { email },
       {
         onSuccess: () => showSuccessToast('New code sent', 'Use the one in the latest e-mail.'),
-        onError: (error) => showErrorToast(error.message),
+        onError: (error) => showErrorToast(getErrorMessage(error)),
       },
     );
   }

@@ -46,8 +46,8 @@ beforeEach(async () => {
   mockPackageList(() => parcels);
   await renderScreen(PackagesScreen);
   await flushTimers();
-  // FlashList mounts the rows below the viewport one frame after the first page has rendered.
-  await flushTimers();
+  // FlashList mounts the rows below the viewport in the update after its first rows.
+  await emitLiveUpdate();
 });
 
 test('mounts only the rows near the viewport of 3,000 packages', async () => {

@@ -3,7 +3,6 @@ import { IconButton } from '../../../components/base/IconButton';
 import { ListCard } from '../../../components/base/ListCard';
 import { ListRow } from '../../../components/base/ListRow';
 import { getFileDisplay } from '../../../components/files/fileTypes';
-import { useFileChooser } from '../../../components/files/useFileChooser';
 import { Field } from '../../../components/form/Field';
 import { formatFileSize, joinDetails } from '../../../utils/format';
 
@@ -27,10 +26,11 @@ function ChosenFileRow({ file, disabled, onRemove }) {
   );
 }
 
-/** Holds a picked file in the form's `invoiceFile` value. */
-export function InvoiceField({ control, currentInvoice, disabled }) {
+/** The form's `invoiceFile` value, which `chooser`, the result of `useFileChooser`, sets. */
+export function InvoiceField({ control, chooser, currentInvoice, disabled }) {
   const { value: file, onChange: setFile } = useController({ control, name: 'invoiceFile' }).field;
-  const { chooseFile, chooserSheet } = useFileChooser({ title: 'Invoice', onChoose: setFile });
+  const { chooseFile, isPicking, chooserSheet } = chooser;
+  const subtitle = currentInvoice ? `Replaces ${currentInvoice.name}` : 'Photo or PDF, up to 10 MB';
 
   return (
     <Field
@@ -43,11 +43,9 @@ export function InvoiceField({ control, currentInvoice, disabled }) {
         ) : (
           <ListRow
             title={currentInvoice ? 'Attach a new invoice' : 'Attach invoice'}
-            subtitle={
-              currentInvoice ? `Replaces ${currentInvoice.name}` : 'Photo or PDF, up to 10 MB'
-            }
+            subtitle={isPicking ? 'Preparing your file…' : subtitle}
             icon="attach-outline"
-            disabled={disabled}
+            disabled={disabled || isPicking}
             onPress={chooseFile}
           />
         )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/base/Button';
 import { UploadProgress } from '../../../components/files/UploadProgress';
+import { useFileChooser } from '../../../components/files/useFileChooser';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { Screen } from '../../../components/layout/Screen';
 import { MODE_OPTIONS, ORIGIN_OPTIONS } from '../../../constants/services';
@@ -16,11 +17,15 @@ export function PreAlertForm({ header, parcel }) {
   const isOnline = useIsOnline();
   const { form, upload, duplicateId, isSaving, submitForm } = usePreAlertForm(parcel);
   const { control } = form;
+  const chooser = useFileChooser({
+    title: 'Invoice',
+    onChoose: (file) => form.setValue('invoiceFile', file, { shouldDirty: true }),
+  });
 
   const saveButton = (
     <Button
       title="Save pre-alert"
-      loading={isSaving}
+      loading={isSaving || chooser.isPicking}
       disabledReason={!isOnline && 'Connect to save this pre-alert.'}
       onPress={submitForm}
     />
@@ -46,6 +51,7 @@ export function PreAlertForm({ header, parcel }) {
       <ChoiceField control={control} name="mode" label="Travels by" options={MODE_OPTIONS} />
       <InvoiceField
         control={control}
+        chooser={chooser}
         currentInvoice={parcel.invoice}
         disabled={isSaving || upload.isPending}
       />

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { apiMock, getRequestBodies } from '../../../testing/apiMock';
 import { buildPackage } from '../../../testing/builders/package';
 import { buildPickedFile } from '../../../testing/builders/pickedFile';
+import { createDeferred } from '../../../testing/createDeferred';
 import { fillFields, pressButton, pressControl } from '../../../testing/interactions';
 import { renderScreen } from '../../../testing/renderScreen';
 import { PreAlertScreen } from './PreAlertScreen';
@@ -55,6 +56,17 @@ test('keeps the pre-alert when only the upload fails', async () => {
 
   expect(await screen.findByText('Pre-alert saved, but not the invoice')).toBeOnTheScreen();
   expect(onNavigate).toHaveBeenCalledWith('PackageDetail', { packageId: preAlert.id });
+});
+
+test('cannot be saved while its invoice is being prepared', async () => {
+  const { platform } = await renderCompletedForm();
+  platform.filePicker.pickPdf.mockReturnValue(createDeferred().promise);
+  await pressButton(/Attach invoice/);
+
+  await pressButton('Choose a PDF');
+
+  await screen.findByText('Preparing your file…');
+  expect(screen.getByRole('button', { name: 'Save pre-alert' })).toBeDisabled();
 });
 
 test('links a duplicate to the first pre-alert', async () => {

@@ -27,10 +27,10 @@ export function DeletePreAlertButton({ parcel }) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    deletion.mutate(parcel.id, {
-      onSuccess: handleDeleted,
-      onError: (error) => showErrorToast(getErrorMessage(error)),
-    });
+    // A live update can unmount this button before the response, which drops `mutate`'s callbacks.
+    await deletion
+      .mutateAsync(parcel.id)
+      .then(handleDeleted, (error) => showErrorToast(getErrorMessage(error)));
   }
 
   return (

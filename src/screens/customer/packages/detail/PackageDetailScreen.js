@@ -50,7 +50,8 @@ export function PackageDetailScreen({ navigation, route }) {
       {buildNotices(parcel, () => navigation.navigate('PickupPass')).map((notice) => (
         <Banner key={notice.title} {...notice} />
       ))}
-      <PackageOverview parcel={parcel} />
+      {/* A push can change `packageId` in place, and an open editor must not follow it. */}
+      <PackageOverview key={parcel.id} parcel={parcel} />
       <TimelineSection parcel={parcel} />
       {!parcel.closedAt && <ChargesSection parcel={parcel} />}
       {!parcel.closedAt && <HandoverSection parcel={parcel} />}
