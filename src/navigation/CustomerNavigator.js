@@ -6,33 +6,17 @@ import { HomeScreen } from '../screens/customer/home/HomeScreen';
 import { PackagesScreen } from '../screens/customer/packages/PackagesScreen';
 import { ProfileScreen } from '../screens/customer/profile/ProfileScreen';
 import { SupportScreen } from '../screens/customer/support/SupportScreen';
-import { accountRoutes } from './routes/accountRoutes';
-import { catalogRoutes } from './routes/catalogRoutes';
-import { deliveryRoutes } from './routes/deliveryRoutes';
-import { notificationRoutes } from './routes/notificationRoutes';
-import { packageRoutes } from './routes/packageRoutes';
-import { pricingRoutes } from './routes/pricingRoutes';
-import { profileRoutes } from './routes/profileRoutes';
-import { sharedRoutes } from './routes/sharedRoutes';
+import { customerRoutes } from './customerRoutes';
 import { RouteStack } from './RouteStack';
 import { RouteTabs } from './RouteTabs';
+import { sharedRoutes } from './sharedRoutes';
 import { useLocalNotifications } from './useLocalNotifications';
 import { usePushHandlers } from './usePushHandlers';
 
-const customerRoutes = [
-  { name: 'Tabs', component: CustomerTabs },
-  ...packageRoutes,
-  ...catalogRoutes,
-  ...pricingRoutes,
-  ...deliveryRoutes,
-  ...profileRoutes,
-  ...notificationRoutes,
-  ...sharedRoutes,
-  ...accountRoutes,
-];
+const ROUTES = [{ name: 'Tabs', component: CustomerTabs }, ...customerRoutes, ...sharedRoutes];
 
 export function CustomerNavigator() {
-  return <RouteStack routes={customerRoutes} />;
+  return <RouteStack routes={ROUTES} />;
 }
 
 // The tabs stay mounted at the bottom of the stack, so their hooks last as long as the session.

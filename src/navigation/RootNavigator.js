@@ -2,12 +2,9 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../styles/theme';
 import { CustomerNavigator } from './CustomerNavigator';
-import { authRoutes } from './routes/authRoutes';
-import { pricingRoutes } from './routes/pricingRoutes';
 import { RouteStack } from './RouteStack';
+import { signedOutRoutes } from './signedOutRoutes';
 import { StaffNavigator } from './StaffNavigator';
-
-const signedOutRoutes = [...authRoutes, ...pricingRoutes];
 
 export function RootNavigator({ onReady }) {
   const theme = useTheme();

@@ -4,32 +4,16 @@ import { StaffPackagesScreen } from '../screens/staff/packages/StaffPackagesScre
 import { ReceiveScreen } from '../screens/staff/receive/ReceiveScreen';
 import { InboxScreen } from '../screens/staff/support/InboxScreen';
 import { TodayScreen } from '../screens/staff/today/TodayScreen';
-import { accountRoutes } from './routes/accountRoutes';
-import { adminRoutes } from './routes/adminRoutes';
-import { customsRoutes } from './routes/customsRoutes';
-import { deliveryAdminRoutes } from './routes/deliveryAdminRoutes';
-import { dispatchRoutes } from './routes/dispatchRoutes';
-import { inboxRoutes } from './routes/inboxRoutes';
-import { sharedRoutes } from './routes/sharedRoutes';
-import { staffMenuRoutes } from './routes/staffMenuRoutes';
-import { warehouseRoutes } from './routes/warehouseRoutes';
+import { adminRoutes } from './adminRoutes';
 import { RouteStack } from './RouteStack';
 import { RouteTabs } from './RouteTabs';
+import { sharedRoutes } from './sharedRoutes';
+import { staffRoutes } from './staffRoutes';
 
-const staffRoutes = [
-  { name: 'Tabs', component: StaffTabs },
-  ...warehouseRoutes,
-  ...customsRoutes,
-  ...dispatchRoutes,
-  ...inboxRoutes,
-  ...staffMenuRoutes,
-  ...sharedRoutes,
-  ...accountRoutes,
-];
-const staffAndAdminRoutes = [...staffRoutes, ...adminRoutes, ...deliveryAdminRoutes];
+const ROUTES = [{ name: 'Tabs', component: StaffTabs }, ...staffRoutes, ...sharedRoutes];
 
 export function StaffNavigator({ isAdmin }) {
-  return <RouteStack routes={isAdmin ? staffAndAdminRoutes : staffRoutes} />;
+  return <RouteStack routes={isAdmin ? [...ROUTES, ...adminRoutes] : ROUTES} />;
 }
 
 function StaffTabs() {

@@ -1,0 +1,39 @@
+import { BranchesScreen } from '../screens/customer/branches/BranchesScreen';
+import { CertificateScreen } from '../screens/customer/certificate/CertificateScreen';
+import { DeliveryBookedScreen } from '../screens/customer/delivery/DeliveryBookedScreen';
+import { DeliveryDetailScreen } from '../screens/customer/delivery/DeliveryDetailScreen';
+import { MyDeliveriesScreen } from '../screens/customer/delivery/MyDeliveriesScreen';
+import { ScheduleDeliveryScreen } from '../screens/customer/delivery/ScheduleDeliveryScreen';
+import { NotificationSettingsScreen } from '../screens/customer/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../screens/customer/notifications/NotificationsScreen';
+import { PackageDetailScreen } from '../screens/customer/packages/detail/PackageDetailScreen';
+import { PickupPassScreen } from '../screens/customer/pickup/PickupPassScreen';
+import { PreAlertScreen } from '../screens/customer/preAlert/PreAlertScreen';
+import { CalculatorScreen } from '../screens/customer/pricing/CalculatorScreen';
+import { RateSheetScreen } from '../screens/customer/pricing/RateSheetScreen';
+import { CollectedDataScreen } from '../screens/customer/profile/CollectedDataScreen';
+import { DataDeletionScreen } from '../screens/customer/profile/DataDeletionScreen';
+import { DeletionBlockedScreen } from '../screens/customer/profile/DeletionBlockedScreen';
+import { AddressFormScreen } from '../screens/customer/savedAddresses/AddressFormScreen';
+import { SavedAddressesScreen } from '../screens/customer/savedAddresses/SavedAddressesScreen';
+
+export const customerRoutes = [
+  { name: 'PackageDetail', component: PackageDetailScreen },
+  { name: 'PreAlert', component: PreAlertScreen },
+  { name: 'Certificate', component: CertificateScreen },
+  { name: 'Branches', component: BranchesScreen },
+  { name: 'Calculator', component: CalculatorScreen },
+  { name: 'RateSheet', component: RateSheetScreen },
+  { name: 'ScheduleDelivery', component: ScheduleDeliveryScreen },
+  { name: 'DeliveryBooked', component: DeliveryBookedScreen },
+  { name: 'MyDeliveries', component: MyDeliveriesScreen },
+  { name: 'DeliveryDetail', component: DeliveryDetailScreen },
+  { name: 'SavedAddresses', component: SavedAddressesScreen },
+  { name: 'AddressForm', component: AddressFormScreen },
+  { name: 'PickupPass', component: PickupPassScreen },
+  { name: 'CollectedData', component: CollectedDataScreen },
+  { name: 'DataDeletion', component: DataDeletionScreen },
+  { name: 'DeletionBlocked', component: DeletionBlockedScreen },
+  { name: 'Notifications', component: NotificationsScreen },
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+];

@@ -1,3 +1,0 @@
-import { SupportThreadScreen } from '../../screens/staff/support/SupportThreadScreen';
-
-export const inboxRoutes = [{ name: 'SupportThread', component: SupportThreadScreen }];

@@ -1,0 +1,47 @@
+import { BatchUpdateScreen } from '../screens/staff/batch/BatchUpdateScreen';
+import { CustomerDetailScreen } from '../screens/staff/customers/CustomerDetailScreen';
+import { DeletionRequestsScreen } from '../screens/staff/deletions/DeletionRequestsScreen';
+import { CompleteDeliveryScreen } from '../screens/staff/deliveries/CompleteDeliveryScreen';
+import { DeliveryReasonScreen } from '../screens/staff/deliveries/DeliveryReasonScreen';
+import { StaffDeliveryDetailScreen } from '../screens/staff/deliveries/StaffDeliveryDetailScreen';
+import { InvoiceReviewScreen } from '../screens/staff/invoices/InvoiceReviewScreen';
+import { ManifestDetailScreen } from '../screens/staff/manifests/ManifestDetailScreen';
+import { ManifestFormScreen } from '../screens/staff/manifests/ManifestFormScreen';
+import { ManifestScanScreen } from '../screens/staff/manifests/ManifestScanScreen';
+import { ManifestSelectionScreen } from '../screens/staff/manifests/ManifestSelectionScreen';
+import { ManifestsScreen } from '../screens/staff/manifests/ManifestsScreen';
+import { StaffMenuScreen } from '../screens/staff/menu/StaffMenuScreen';
+import { ClosePackageScreen } from '../screens/staff/packages/ClosePackageScreen';
+import { CorrectPackageScreen } from '../screens/staff/packages/CorrectPackageScreen';
+import { StaffPackageDetailScreen } from '../screens/staff/packages/StaffPackageDetailScreen';
+import { StaffPackageListScreen } from '../screens/staff/packages/StaffPackageListScreen';
+import { BranchPickupScreen } from '../screens/staff/pickup/BranchPickupScreen';
+import { CustomerPickupScreen } from '../screens/staff/pickup/CustomerPickupScreen';
+import { SupportThreadScreen } from '../screens/staff/support/SupportThreadScreen';
+import { AssignOwnerScreen } from '../screens/staff/unmatched/AssignOwnerScreen';
+import { UnmatchedScreen } from '../screens/staff/unmatched/UnmatchedScreen';
+
+export const staffRoutes = [
+  { name: 'StaffPackageList', component: StaffPackageListScreen },
+  { name: 'StaffPackageDetail', component: StaffPackageDetailScreen },
+  { name: 'CorrectPackage', component: CorrectPackageScreen },
+  { name: 'ClosePackage', component: ClosePackageScreen },
+  { name: 'Unmatched', component: UnmatchedScreen },
+  { name: 'AssignOwner', component: AssignOwnerScreen },
+  { name: 'CustomerDetail', component: CustomerDetailScreen },
+  { name: 'Manifests', component: ManifestsScreen },
+  { name: 'ManifestDetail', component: ManifestDetailScreen },
+  { name: 'ManifestForm', component: ManifestFormScreen },
+  { name: 'ManifestScan', component: ManifestScanScreen },
+  { name: 'ManifestSelection', component: ManifestSelectionScreen },
+  { name: 'BatchUpdate', component: BatchUpdateScreen },
+  { name: 'InvoiceReview', component: InvoiceReviewScreen },
+  { name: 'DeliveryDetail', component: StaffDeliveryDetailScreen },
+  { name: 'CompleteDelivery', component: CompleteDeliveryScreen },
+  { name: 'DeliveryReason', component: DeliveryReasonScreen },
+  { name: 'BranchPickup', component: BranchPickupScreen },
+  { name: 'CustomerPickup', component: CustomerPickupScreen },
+  { name: 'SupportThread', component: SupportThreadScreen },
+  { name: 'StaffMenu', component: StaffMenuScreen },
+  { name: 'DeletionRequests', component: DeletionRequestsScreen },
+];
