@@ -20,7 +20,7 @@ export function SessionSync({ token, store }) {
       await store.updateUser(user);
       return user;
     },
-    meta: { resources: ['user', 'deletionRequest'] },
+    meta: { resources: ['user'] },
   });
 
   useEffect(() => {

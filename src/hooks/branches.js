@@ -6,7 +6,8 @@ export function useBranches() {
   return useQuery({
     queryKey: ['branches'],
     queryFn: listBranches,
-    meta: { resources: ['branch'], isPersisted: true },
+    // A customer learns of a deactivated branch only as a change of their default branch.
+    meta: { resources: ['branch', 'user'], isPersisted: true },
   });
 }
 

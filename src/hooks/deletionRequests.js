@@ -14,8 +14,6 @@ export function useDeletionRequests() {
 export function useCompleteDeletion() {
   return useMutation({
     mutationFn: completeDeletion,
-    meta: {
-      changedResources: ['deletionRequest', 'user', 'package', 'deliveryRequest', 'supportThread'],
-    },
+    meta: { changedResources: ['deletionRequest'] },
   });
 }

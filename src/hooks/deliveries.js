@@ -62,7 +62,8 @@ export function useDeliveryBoard(view) {
   return usePagedQuery({
     queryKey: [...LISTS_KEY, { view }],
     fetchPage: (cursor) => getDeliveryBoard({ view, cursor }),
-    meta: { resources: ['deliveryRequest'] },
+    // Each delivery includes its customer's name and phone.
+    meta: { resources: ['deliveryRequest', 'user'] },
   });
 }
 
@@ -79,7 +80,7 @@ export function useDelivery(deliveryRequestId) {
         .flatMap((page) => page.items)
         .find(({ id }) => id === deliveryRequestId),
     initialDataUpdatedAt: 0,
-    meta: { resources: ['deliveryRequest', 'package'], isPersisted: true },
+    meta: { resources: ['deliveryRequest', 'package', 'user'], isPersisted: true },
   });
 }
 

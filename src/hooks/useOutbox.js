@@ -19,7 +19,7 @@ function addToFirstPage({ pages: [firstPage, ...otherPages], pageParams }, messa
   return { pages: [{ ...firstPage, items }, ...otherPages], pageParams };
 }
 
-// A request that timed out may have reached the server all the same.
+// A request that timed out may still have been stored by the server.
 function useOutboxPruning(threadId) {
   const queryClient = useQueryClient();
   const pages = useMessages(threadId).data?.pages;

@@ -3,6 +3,10 @@ import { AppState } from 'react-native';
 import { subscribeToConnectivity } from './connectivity';
 
 const MAX_READ_RETRIES = 2;
+// A deletion request is part of its user, and completing it erases the user's other records.
+const IMPLIED_CHANGES = {
+  deletionRequest: ['user', 'package', 'deliveryRequest', 'supportThread'],
+};
 
 const defaultOptions = {
   queries: {
@@ -41,8 +45,9 @@ export function createQueryClient() {
  * @param {string[]} resources
  */
 export async function invalidateResources(queryClient, resources) {
+  const changes = resources.flatMap((resource) => [resource, ...(IMPLIED_CHANGES[resource] ?? [])]);
   const queries = queryClient.getQueryCache().findAll({
-    predicate: ({ meta }) => resources.some((resource) => meta?.resources?.includes(resource)),
+    predicate: ({ meta }) => changes.some((resource) => meta?.resources?.includes(resource)),
   });
   await Promise.all(queries.map((query) => invalidateQuery(queryClient, query)));
 }

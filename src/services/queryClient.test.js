@@ -109,3 +109,15 @@ test('follows a request in flight with one more, however many changes arrive', a
   expect(observer.getCurrentResult().data).toBe('current');
   expect(queryFn).toHaveBeenCalledTimes(2);
 });
+
+test.each(['user', 'package', 'deliveryRequest', 'supportThread'])(
+  'refetches a %s query when a deletion request changes',
+  async (resource) => {
+    const queryFn = jest.fn().mockResolvedValue([]);
+    await observeQuery(queryFn, resource);
+
+    await invalidateResources(queryClient, ['deletionRequest']);
+
+    expect(queryFn).toHaveBeenCalledTimes(2);
+  },
+);

@@ -1,4 +1,4 @@
-import { buildUser } from './user';
+import { buildCustomer } from './customer';
 
 /** @returns {import('../../services/schema').Message} */
 export function buildMessage({ id = 'message-1', ...overrides } = {}) {
@@ -21,11 +21,11 @@ export function buildMessage({ id = 'message-1', ...overrides } = {}) {
 
 /** @returns {import('../../services/schema').SupportThread} */
 export function buildThread(overrides) {
-  const { id, accountNumber, fullName, companyName, accountType, phone } = buildUser();
+  const customer = buildCustomer();
   const { at, text, fromRole } = buildMessage();
   return {
-    id,
-    customer: { id, accountNumber, fullName, companyName, accountType, phone },
+    id: customer.id,
+    customer,
     lastMessageAt: at,
     lastMessageText: text,
     lastMessageFromRole: fromRole,
