@@ -97,6 +97,11 @@ CREATE INDEX packages_waiting_for_manifest ON packages (origin, mode, id)
 CREATE INDEX packages_invoice_status ON packages (invoice_status, id)
     WHERE invoice_status <> 'approved';
 CREATE INDEX packages_tracking_number_search ON packages USING gin (tracking_number gin_trgm_ops);
+-- Digits form only 1,000 trigrams, so a longer search also needs a more selective index.
+CREATE FUNCTION list_six_grams(source text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN ARRAY(SELECT substr(source, start, 6) FROM generate_series(1, length(source) - 5) AS start);
+CREATE INDEX packages_tracking_number_six_grams ON packages
+    USING gin (list_six_grams(tracking_number));
 CREATE INDEX packages_text_search ON packages
     USING gin ((description || ' ' || store) gin_trgm_ops);
 

@@ -51,7 +51,8 @@ CREATE TABLE delivery_requests (
 );
 CREATE INDEX delivery_requests_user ON delivery_requests (user_id, slot_date);
 CREATE INDEX delivery_requests_address ON delivery_requests (address_id);
-CREATE INDEX delivery_requests_board ON delivery_requests (slot_date, slot_window, parish, id);
+CREATE INDEX delivery_requests_board ON delivery_requests (slot_date, slot_window, parish, id)
+    INCLUDE (status);
 CREATE INDEX delivery_requests_needing_action ON delivery_requests (slot_date) WHERE needs_action;
 
 CREATE TABLE delivery_items (

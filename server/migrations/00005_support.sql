@@ -9,7 +9,8 @@ CREATE TABLE support_threads (
     unread_by_staff_since  timestamptz
 );
 CREATE INDEX support_threads_inbox
-    ON support_threads ((unread_by_staff > 0), last_message_at, user_id);
+    ON support_threads ((unread_by_staff > 0), last_message_at, user_id)
+    INCLUDE (unread_by_staff, unread_by_staff_since);
 
 CREATE TABLE messages (
     id                   uuid PRIMARY KEY,

@@ -53,7 +53,8 @@ const (
 		WHERE ` + parcel.WaitingForManifestSQL + ` AND (origin, mode) = (manifests.origin, manifests.mode)
 	) AS waiting_package_count`
 
-	isOpenSQL = `EXISTS (SELECT FROM packages WHERE manifest_id = manifests.id AND status_group = 'in_transit')
+	// With EXISTS, PostgreSQL would read every package in transit instead of one for each manifest.
+	isOpenSQL = `(SELECT true FROM packages WHERE manifest_id = manifests.id AND status_group = 'in_transit' LIMIT 1)
 		OR NOT EXISTS (SELECT FROM packages WHERE manifest_id = manifests.id)`
 )
 

@@ -1,6 +1,8 @@
 package parcel
 
 import (
+	"unicode/utf8"
+
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -42,10 +44,19 @@ func buildSearchCondition(search string, role account.Role) clause.Expression {
 		wordMatch = containsWord
 	}
 	if number := tracking.Normalize(search); number != "" {
-		numberMatch = gorm.Expr("tracking_number LIKE ?", database.BuildContainsPattern(number))
+		numberMatch = buildNumberCondition(number)
 	}
 	if accountNumber, isValid := account.NormalizeNumber(search); isValid && role != account.RoleCustomer {
 		accountMatch = gorm.Expr("user_id = (SELECT id FROM users WHERE users.account_number = ?)", accountNumber)
 	}
 	return gorm.Expr("((?) OR ? OR ?)", wordMatch, numberMatch, accountMatch)
+}
+
+// buildNumberCondition matches tracking numbers that contain part, through the trigram index when
+// part is short, and otherwise through the index of six-character substrings.
+func buildNumberCondition(part string) clause.Expr {
+	if utf8.RuneCountInString(part) < 6 {
+		return gorm.Expr("tracking_number LIKE ?", database.BuildContainsPattern(part))
+	}
+	return gorm.Expr("(strpos(tracking_number, ?) > 0 AND list_six_grams(tracking_number) @> ARRAY[right(?, 6)])", part, part)
 }
