@@ -29,7 +29,7 @@ func (a *App) Serve(ctx context.Context) error {
 	}
 	a.logger.Info("listening", "address", "http://"+listener.Addr().String())
 	server := &http.Server{
-		Handler: a.Router, MaxHeaderBytes: maxHeaderBytes, IdleTimeout: idleTimeout,
+		Handler: httpapi.CompressJSON(a.Router), MaxHeaderBytes: maxHeaderBytes, IdleTimeout: idleTimeout,
 		ReadHeaderTimeout: readHeaderTimeout, ReadTimeout: httpapi.UploadTimeout, WriteTimeout: httpapi.UploadTimeout,
 	}
 

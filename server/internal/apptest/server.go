@@ -17,6 +17,7 @@ import (
 	"swallowtail/server/internal/app"
 	"swallowtail/server/internal/catalog"
 	"swallowtail/server/internal/database"
+	"swallowtail/server/internal/httpapi"
 )
 
 // Server is a running instance with one branch, one staff member and one admin. Its scheduled jobs
@@ -70,7 +71,7 @@ func (s *Server) StartInstance(options ...Option) (*app.App, string) {
 	require.NoError(s.t, err)
 	var listener sync.WaitGroup
 	listener.Go(func() { instance.Hub.Listen(s.t.Context(), config.Database.URL, dependencies.Logger) })
-	httpServer := httptest.NewServer(instance.Router)
+	httpServer := httptest.NewServer(httpapi.CompressJSON(instance.Router))
 	s.t.Cleanup(func() {
 		httpServer.Close()
 		listener.Wait()

@@ -8,6 +8,7 @@ import (
 	"path/filepath"
 
 	"github.com/gin-gonic/gin"
+	"github.com/segmentio/encoding/json"
 
 	"swallowtail/server/internal/apperror"
 	"swallowtail/server/internal/database"
@@ -27,8 +28,18 @@ func respond(c *gin.Context, httpStatus int, body any, err error) {
 	case body == nil:
 		c.Status(httpStatus)
 	default:
-		c.JSON(httpStatus, body)
+		sendJSON(c, httpStatus, body)
 	}
+}
+
+// sendJSON replaces gin.Context.JSON, whose encoder is slower.
+func sendJSON(c *gin.Context, httpStatus int, body any) {
+	encoded, err := json.Marshal(body)
+	if err != nil {
+		abortWithError(c, err)
+		return
+	}
+	c.Data(httpStatus, "application/json; charset=utf-8", encoded)
 }
 
 func respondEmpty(c *gin.Context, err error) {

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"log/slog"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
 
@@ -24,13 +23,8 @@ import (
 	"swallowtail/server/internal/support"
 )
 
-const (
-	// A larger upload is buffered in a temporary file.
-	maxMultipartMemoryBytes = 1 << 20
-	minCompressedBytes      = 1400
-	// Compression would drop a file's Content-Length, and breaks the socket's upgrade.
-	uncompressedPathPattern = `/(file|photo|attachment|export|ws)$`
-)
+// A larger upload is buffered in a temporary file.
+const maxMultipartMemoryBytes = 1 << 20
 
 // Services is everything that handlers call.
 type Services struct {
@@ -70,7 +64,6 @@ func NewRouter(services Services, trustedProxies []string, limits RateLimitConfi
 	router.Use(
 		logRequests(logger),
 		limitRequestDuration,
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPathsRegexs([]string{uncompressedPathPattern})),
 		gin.CustomRecoveryWithWriter(nil, abortAfterPanic),
 		setSecurityHeaders,
 		removeTemporaryFiles,
