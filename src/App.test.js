@@ -8,6 +8,8 @@ import { fillFields, pressButton } from './testing/interactions';
 import { storeSession } from './testing/storeSession';
 
 jest.mock('expo-splash-screen');
+// The tab navigator sets state from a timer, which would fire outside `act`.
+jest.useFakeTimers();
 
 async function launchApp(user) {
   const platform = createFakePlatform();
