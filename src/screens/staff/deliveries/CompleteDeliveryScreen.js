@@ -29,7 +29,7 @@ export function CompleteDeliveryScreen({ route }) {
 
 function CompletionForm({ header, delivery }) {
   const completion = useDeliveryCompletion(delivery);
-  const { form, photo, setPhoto, upload } = completion;
+  const { form, photo, chooser, upload } = completion;
   const isDelivered = delivery.status === 'delivered';
   const hasUploadFailed = upload.isError && upload.error.code !== 'cancelled';
   return (
@@ -54,23 +54,24 @@ function CompletionForm({ header, delivery }) {
       )}
       <DeliveryPhotoField
         photo={photo}
+        chooser={chooser}
         disabled={completion.isSaving || upload.isPending}
-        onChange={setPhoto}
+        onRemove={completion.removePhoto}
       />
     </Screen>
   );
 }
 
 function CompletionFooter({ isDelivered, completion }) {
-  const { photo, upload, isSaving, submitForm, uploadPhoto, closeScreen } = completion;
-  const offlineReason = !useIsOnline() && 'Connect to the internet to save.';
+  const { photo, chooser, upload, isSaving, submitForm, uploadPhoto, closeScreen } = completion;
+  const offlineReason = !useIsOnline() && 'Connect to save this delivery.';
 
   if (upload.isPending) return <UploadProgress upload={upload} />;
   if (!isDelivered) {
     return (
       <Button
         title="Complete delivery"
-        loading={isSaving}
+        loading={isSaving || chooser.isPicking}
         disabledReason={offlineReason}
         onPress={submitForm}
       />
@@ -81,6 +82,7 @@ function CompletionFooter({ isDelivered, completion }) {
       <Button
         title="Upload photo"
         icon="cloud-upload-outline"
+        loading={chooser.isPicking}
         disabledReason={photo ? offlineReason : 'Take a photo first.'}
         onPress={uploadPhoto}
       />

@@ -3,6 +3,7 @@ import { apiMock, getRequestBodies } from '../../../testing/apiMock';
 import { buildDelivery } from '../../../testing/builders/delivery';
 import { buildPickedFile } from '../../../testing/builders/pickedFile';
 import { buildStaffUser } from '../../../testing/builders/user';
+import { createDeferred } from '../../../testing/createDeferred';
 import { createFakePlatform } from '../../../testing/fakePlatform';
 import { pressButton } from '../../../testing/interactions';
 import { renderScreen } from '../../../testing/renderScreen';
@@ -50,6 +51,15 @@ test('completes a delivery without a photo', async () => {
 
   expect(getRequestBodies('post', `${PATH}/actions`)).toEqual([DELIVER_ACTION]);
   await waitFor(() => expect(isScreenOpen()).toBe(false));
+});
+
+test('does not complete a delivery while its photo is being encoded', async () => {
+  const { platform } = await renderCompletion();
+  platform.filePicker.takePhoto.mockReturnValue(createDeferred().promise);
+
+  await completeWithPhoto();
+
+  expect(getRequestBodies('post', `${PATH}/actions`)).toEqual([]);
 });
 
 test('keeps the delivery when the photo fails to upload', async () => {

@@ -3,20 +3,21 @@ import { Card } from '../../../components/base/Card';
 import { IconTile } from '../../../components/base/IconTile';
 import { Text } from '../../../components/base/Text';
 import { LocalFileView } from '../../../components/files/LocalFileView';
-import { useFileChooser } from '../../../components/files/useFileChooser';
 import { Field } from '../../../components/form/Field';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { createStyles } from '../../../styles/createStyles';
 
-/** @param {{ photo: import('../../../platform/types').PickedFile | null, disabled: boolean, onChange: (photo: object | null) => void }} props */
-export function DeliveryPhotoField({ photo, disabled, onChange }) {
+/**
+ * @param {object} props
+ * @param {import('../../../platform/types').PickedFile | null} props.photo
+ * @param {ReturnType<typeof import('../../../components/files/useFileChooser').useFileChooser>} props.chooser
+ * @param {boolean} props.disabled
+ * @param {() => void} props.onRemove
+ */
+export function DeliveryPhotoField({ photo, chooser, disabled, onRemove }) {
   const styles = useStyles();
-  const { takePhoto, chooserSheet } = useFileChooser({
-    title: 'Delivery photo',
-    photoOnly: true,
-    onChoose: onChange,
-  });
+  const { takePhoto, isPicking, chooserSheet } = chooser;
   return (
     <Field label="Photo (optional)" hint="The customer sees this photo.">
       {photo ? (
@@ -33,6 +34,7 @@ export function DeliveryPhotoField({ photo, disabled, onChange }) {
               variant="soft"
               icon="camera-outline"
               title="Retake"
+              loading={isPicking}
               disabled={disabled}
               style={styles.action}
               onPress={takePhoto}
@@ -44,16 +46,16 @@ export function DeliveryPhotoField({ photo, disabled, onChange }) {
               title="Remove"
               disabled={disabled}
               style={styles.action}
-              onPress={() => onChange(null)}
+              onPress={onRemove}
             />
           </Row>
         </Stack>
       ) : (
-        <Card disabled={disabled} style={styles.prompt} onPress={takePhoto}>
+        <Card disabled={disabled || isPicking} style={styles.prompt} onPress={takePhoto}>
           <IconTile icon="camera-outline" size={56} />
           <Stack gap="none">
             <Text variant="label" align="center">
-              Take photo
+              {isPicking ? 'Preparing photo…' : 'Take photo'}
             </Text>
             <Text variant="secondary" color="textMuted" align="center">
               Show the packages where you left them.

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useFileChooser } from '../../../components/files/useFileChooser';
 import { useDeliveryAction, useUploadDeliveryPhoto } from '../../../hooks/deliveries';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
@@ -16,6 +17,7 @@ export function useDeliveryCompletion(delivery) {
   const navigation = useNavigation();
   const form = useForm({ defaultValues: { recipientName: '' } });
   const [photo, setPhoto] = useState(null);
+  const chooser = useFileChooser({ title: 'Delivery photo', photoOnly: true, onChoose: setPhoto });
   const actionMutation = useDeliveryAction(delivery.id);
   const upload = useUploadDeliveryPhoto(delivery.id);
   const hasUnsavedName = form.formState.isDirty && delivery.status !== 'delivered';
@@ -40,7 +42,8 @@ export function useDeliveryCompletion(delivery) {
   return {
     form,
     photo,
-    setPhoto,
+    chooser,
+    removePhoto: () => setPhoto(null),
     upload,
     isSaving: actionMutation.isPending,
     submitForm,
