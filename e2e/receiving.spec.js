@@ -123,6 +123,19 @@ test('a hardware scanner receives one box after another with no tap', async ({
   expect((await customer.api.get('/packages')).items).toHaveLength(2);
 });
 
+test('a hardware scanner needs no tap after a restart', async ({ openApp, staff, customer }) => {
+  const page = await openTab(openApp, staff, 'Receive');
+  await getField(page, 'Tracking number').fill(generateTrackingNumber());
+  await getField(page, 'Account number').fill(customer.user.accountNumber);
+  await getField(page, 'Weight').pressSequentially('2\n');
+  await page.getByText('Just received').waitFor();
+
+  await page.reload();
+  await page.getByRole('tab', { name: 'Receive' }).click();
+
+  await expect(getField(page, 'Tracking number')).toBeFocused();
+});
+
 test('an additional box whose response is lost is created once', async ({
   openApp,
   staff,

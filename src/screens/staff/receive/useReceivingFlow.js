@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { useConfirm } from '../../../components/overlay/ConfirmProvider';
 import { useReceiptLookup } from '../../../hooks/warehouse';
 import { useBoxPhoto } from './useBoxPhoto';
+import { useEntryMethod } from './useEntryMethod';
 import { hasBoxDetails, useReceiptForm } from './useReceiptForm';
 import { useRecentReceipts } from './useRecentReceipts';
 
@@ -25,15 +25,14 @@ export function useReceivingFlow() {
   const [strayBarcode, setStrayBarcode] = useState(null);
   const isCameraScanRef = useRef(false);
   const { form, submitForm, clearBox, isPending } = useReceiptForm(handleReceived);
+  const prepareNextEntry = useEntryMethod(form);
   const boxPhoto = useBoxPhoto(form.control);
   const trackingNumber = useWatch({ control: form.control, name: 'trackingNumber' });
   const { lookup } = useReceiptLookup('trackingNumber', trackingNumber);
 
   function handleReceived(parcel, photo) {
     addReceipt(parcel, photo);
-    // The camera needs the space of the keyboard, whereas a hardware scanner needs a focused field.
-    if (isCameraScanRef.current) Keyboard.dismiss();
-    else form.setFocus('trackingNumber');
+    prepareNextEntry(isCameraScanRef.current ? 'camera' : 'keyboard');
     isCameraScanRef.current = false;
   }
 
