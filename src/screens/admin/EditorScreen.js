@@ -54,7 +54,7 @@ export function EditorScreen({
           <Button
             title={saveLabel}
             loading={mutation.isPending}
-            disabledReason={isOnline ? disabledReason : 'Connect to the internet to save.'}
+            disabledReason={isOnline ? disabledReason : 'Connect to save.'}
             onPress={submitForm}
           />
         </>

@@ -30,7 +30,7 @@ export function CertificateUploadScreen() {
       }
     >
       <Section title="What customers see">
-        <QueryView query={query} skeleton={<CardListSkeleton count={1} />}>
+        <QueryView compactError query={query} skeleton={<CardListSkeleton count={1} />}>
           {(certificate) => <PublishedCertificate certificate={certificate} />}
         </QueryView>
       </Section>

@@ -42,7 +42,7 @@ export function ClosureDatesScreen() {
         <Button
           title="Close this date"
           loading={saveMutation.isPending}
-          disabledReason={!isOnline && 'Connect to the internet to close or reopen a date.'}
+          disabledReason={!isOnline && 'Connect to close or reopen a date.'}
           onPress={submitForm}
         />
       }
@@ -68,7 +68,7 @@ export function ClosureDatesScreen() {
         </IconText>
       </Card>
       <Section title="Upcoming closures">
-        <QueryView query={query} skeleton={<CardListSkeleton count={2} />}>
+        <QueryView compactError query={query} skeleton={<CardListSkeleton count={2} />}>
           {(closures) =>
             closures.length > 0 ? (
               <>

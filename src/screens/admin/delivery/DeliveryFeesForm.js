@@ -1,18 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/base/Banner';
-import { Button } from '../../../components/base/Button';
-import { Header } from '../../../components/layout/Header';
 import { Row } from '../../../components/layout/Row';
-import { Screen } from '../../../components/layout/Screen';
 import { useSaveDeliveryFees } from '../../../hooks/deliverySettings';
-import { getNextKeyProps, useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { getNextKeyProps } from '../../../hooks/useFormSubmit';
 import { formatNumber } from '../../../utils/format';
 import { parseNumber } from '../../../utils/parseNumber';
 import { showSuccessToast } from '../../../utils/toast';
+import { EditorScreen } from '../EditorScreen';
 import { ParishFeeField } from './ParishFeeField';
 
 // A field name cannot be the parish, because the form library reads its period as a path separator.
@@ -22,8 +17,6 @@ const toFeeText = ({ feeJmd }) => (feeJmd === null ? '' : formatNumber(feeJmd));
 
 /** @param {{ savedFees: import('../../../services/schema').DeliveryFee[] }} props */
 export function DeliveryFeesForm({ savedFees }) {
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
   // Changes are measured from the fees as loaded, so a save keeps another admin's newer fees.
   const [initialFees] = useState(savedFees);
   const form = useForm({
@@ -36,38 +29,18 @@ export function DeliveryFeesForm({ savedFees }) {
   }));
   const servedCount = fees.filter(({ feeJmd }) => feeJmd !== null).length;
   const { isDirty, dirtyFields } = form.formState;
-
-  const allowLeave = useLeaveGuard(isDirty);
   const saveMutation = useSaveDeliveryFees();
-  const submitForm = useFormSubmit(form, saveMutation, {
-    toVariables: () => fees.filter((_, index) => dirtyFields.feeTexts[index]),
-    onSuccess: () => {
-      allowLeave();
-      showSuccessToast('Delivery fees saved');
-      navigation.goBack();
-    },
-  });
-  const disabledReason = isOnline
-    ? !isDirty && 'Change a fee to save.'
-    : 'Connect to the internet to save the fees.';
 
   return (
-    <Screen
-      header={
-        <Header
-          back
-          title="Delivery fees"
-          subtitle={`Delivering to ${servedCount} of ${fees.length} parishes`}
-        />
-      }
-      footer={
-        <Button
-          title="Save fees"
-          loading={saveMutation.isPending}
-          disabledReason={disabledReason}
-          onPress={submitForm}
-        />
-      }
+    <EditorScreen
+      title="Delivery fees"
+      subtitle={`Delivering to ${servedCount} of ${fees.length} parishes`}
+      form={form}
+      mutation={saveMutation}
+      toVariables={() => fees.filter((_, index) => dirtyFields.feeTexts[index])}
+      saveLabel="Save fees"
+      disabledReason={!isDirty && 'Change a fee to save.'}
+      onSaved={() => showSuccessToast('Delivery fees saved')}
     >
       <Banner
         title="One fee per delivery"
@@ -85,6 +58,6 @@ export function DeliveryFeesForm({ savedFees }) {
           />
         ))}
       </Row>
-    </Screen>
+    </EditorScreen>
   );
 }

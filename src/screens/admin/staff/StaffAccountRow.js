@@ -8,6 +8,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useUpdateStaffAccess } from '../../../hooks/staffAccounts';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../services/apiError';
+import { useBreakpoints } from '../../../styles/useBreakpoints';
 import { formatDateWithYear, joinDetails } from '../../../utils/format';
 import { showErrorToast, showSuccessToast } from '../../../utils/toast';
 import { listAccessChanges } from './accessChanges';
@@ -21,12 +22,14 @@ export function StaffAccountRow({ account, tone }) {
   const isCurrentUser = useSession().user.id === id;
   const confirm = useConfirm();
   const isOnline = useIsOnline();
+  const { isNarrow } = useBreakpoints();
   const mutation = useUpdateStaffAccess();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  async function confirmChange({ access, title, icon, destructive, consequence, outcome }) {
+  async function confirmChange(change) {
+    const { access, title, question, icon, destructive, consequence, outcome } = change;
     const isConfirmed = await confirm({
-      title: `${title}?`,
+      title: question,
       message: `${isCurrentUser ? 'You' : fullName} ${consequence}`,
       confirmLabel: `Yes, ${title.toLowerCase()}`,
       icon,
@@ -42,7 +45,7 @@ export function StaffAccountRow({ account, tone }) {
 
   const actions = listAccessChanges(account).map((change) => ({
     title: change.title,
-    subtitle: isOnline ? undefined : 'Connect to the internet first',
+    subtitle: isOnline ? change.subtitle : 'Connect to change their access',
     icon: change.icon,
     destructive: change.destructive,
     disabled: !isOnline,
@@ -55,6 +58,7 @@ export function StaffAccountRow({ account, tone }) {
         leading={<Avatar name={fullName} tone={tone} />}
         title={isCurrentUser ? `${fullName} (you)` : fullName}
         subtitle={mutation.isPending ? 'Saving…' : email}
+        trailing={isNarrow ? null : undefined}
         disabled={mutation.isPending}
         onPress={() => setIsSheetVisible(true)}
       />

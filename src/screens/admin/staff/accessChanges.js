@@ -2,6 +2,8 @@ const ACCESS_CHANGES = {
   promote: {
     access: { role: 'admin' },
     title: 'Make admin',
+    subtitle: 'Adds rates, branches and accounts',
+    question: 'Make this account an admin?',
     icon: 'shield-checkmark-outline',
     consequence: 'will be able to edit rates, branches, addresses and staff accounts.',
     outcome: 'is now an admin',
@@ -9,6 +11,8 @@ const ACCESS_CHANGES = {
   demote: {
     access: { role: 'staff' },
     title: 'Change to staff',
+    subtitle: 'Keeps only the daily tasks',
+    question: 'Remove admin access?',
     icon: 'id-card-outline',
     consequence: 'will no longer be able to edit rates, branches, addresses or staff accounts.',
     outcome: 'is now staff',
@@ -16,6 +20,8 @@ const ACCESS_CHANGES = {
   deactivate: {
     access: { active: false },
     title: 'Deactivate',
+    subtitle: 'Signs them out of every phone',
+    question: 'Deactivate this account?',
     icon: 'person-remove-outline',
     destructive: true,
     consequence:
@@ -25,6 +31,8 @@ const ACCESS_CHANGES = {
   reactivate: {
     access: { active: true },
     title: 'Reactivate',
+    subtitle: 'Lets them sign in again',
+    question: 'Reactivate this account?',
     icon: 'person-add-outline',
     consequence: 'will be able to sign in again, with the same role and password.',
     outcome: 'is active again',

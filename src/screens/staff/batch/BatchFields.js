@@ -68,6 +68,7 @@ export function BatchFields({
         control={control}
         name="note"
         label={requiresNote ? 'Note' : 'Note (optional)'}
+        placeholder="What happened, or what happens next"
         hint="The customer sees this note."
         rules={{
           maxLength: { value: 1000, message: 'Use 1,000 characters or fewer.' },
@@ -79,6 +80,7 @@ export function BatchFields({
         control={control}
         name="location"
         label="Location (optional)"
+        placeholder="For example: Kingston"
         hint="Leave it blank to use the usual location of this status."
         autoCapitalize="words"
         autoComplete="off"

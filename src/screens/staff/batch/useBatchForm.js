@@ -33,6 +33,7 @@ export function useBatchForm({ selection, initialStatus = '', onFinished }) {
       title: `Change ${formatCount(selectedOption.eligibleCount, 'package')} to “${PACKAGE_STATUSES[status].label}”?`,
       message: 'Each customer is notified straight away.',
       confirmLabel: 'Update and notify',
+      icon: 'notifications-outline',
     });
   }
 

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Banner } from '../../../components/base/Banner';
+import { NoticeCard } from '../../../components/account/NoticeCard';
 import { SegmentedControl } from '../../../components/base/SegmentedControl';
 import { Section } from '../../../components/layout/Section';
+import { PackageCard } from '../../../components/packages/PackageCard';
 import { StaffPackageList } from '../../../components/packages/StaffPackageList';
 import { STATUS_GROUPS } from '../../../constants/statusGroups';
 import { useStaffPackageList } from '../../../hooks/staffPackages';
@@ -14,12 +16,22 @@ const STATUS_GROUP_OPTIONS = Object.values(STATUS_GROUPS);
  * @param {{ customer: import('../../../services/schema').User }} props
  */
 export function CustomerPackages({ customer }) {
+  const navigation = useNavigation();
   const [statusGroup, setStatusGroup] = useState('all');
   const listProps = useStaffPackageList({ userId: customer.id, statusGroup });
+
+  const renderPackage = ({ item }) => (
+    <PackageCard
+      parcel={item}
+      subtitle={item.trackingNumber}
+      onPress={() => navigation.navigate('StaffPackageDetail', { packageId: item.id })}
+    />
+  );
 
   return (
     <StaffPackageList
       {...listProps}
+      renderItem={renderPackage}
       header={
         <>
           <CustomerProfile customer={customer} />
@@ -33,7 +45,7 @@ export function CustomerPackages({ customer }) {
         </>
       }
       empty={
-        <Banner
+        <NoticeCard
           tone="neutral"
           icon="cube-outline"
           title={statusGroup === 'all' ? 'No packages yet' : 'No packages in this group'}

@@ -34,7 +34,7 @@ export function CompleteDeletionButton({ request: { userId, fullName, accountNum
       icon="trash-outline"
       title="Complete deletion"
       loading={mutation.isPending}
-      disabledReason={!isOnline && 'Connect to the internet to complete this.'}
+      disabledReason={!isOnline && 'Connect to complete this deletion.'}
       onPress={confirmDeletion}
     />
   );

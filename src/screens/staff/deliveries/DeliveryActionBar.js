@@ -68,7 +68,7 @@ export function DeliveryActionBar({ delivery }) {
       </Row>
       {!isOnline && (
         <Text variant="caption" color="textMuted" align="center">
-          Connect to the internet to update this delivery.
+          Connect to update this delivery.
         </Text>
       )}
       <ActionSheet

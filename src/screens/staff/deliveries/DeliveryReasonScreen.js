@@ -51,7 +51,7 @@ export function DeliveryReasonScreen({ navigation, route }) {
             variant="danger"
             title={wording.submitLabel}
             loading={actionMutation.isPending}
-            disabledReason={!isOnline && 'Connect to the internet to update this delivery.'}
+            disabledReason={!isOnline && 'Connect to update this delivery.'}
             onPress={submitForm}
           />
         )
@@ -81,6 +81,7 @@ export function DeliveryReasonScreen({ navigation, route }) {
               control={form.control}
               name="note"
               label="Note"
+              placeholder="Add any details"
               hint="The customer sees the reason and this note."
               rules={NOTE_RULES}
             />

@@ -12,9 +12,9 @@ import { showErrorToast, showSuccessToast } from '../../../utils/toast';
 
 /**
  * Offers the three ways to add packages: by scan, by selection, or all that are waiting.
- * @param {{ manifest: import('../../../services/schema').Manifest, style: object }} props
+ * @param {{ manifest: import('../../../services/schema').Manifest }} props Other props go to the Button.
  */
-export function AddPackagesButton({ manifest, style }) {
+export function AddPackagesButton({ manifest, ...buttonProps }) {
   const { id: manifestId, reference, waitingPackageCount } = manifest;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -28,6 +28,7 @@ export function AddPackagesButton({ manifest, style }) {
       title: `Add ${waitingText}?`,
       message: `Everything waiting for ${getRouteLabel(manifest)} joins ${reference}.`,
       confirmLabel: 'Add all',
+      icon: 'layers-outline',
     });
     if (!isConfirmed) return;
 
@@ -71,7 +72,7 @@ export function AddPackagesButton({ manifest, style }) {
         title="Add packages"
         loading={addition.isPending}
         disabledReason={!isOnline && 'Connect to make changes.'}
-        style={style}
+        {...buttonProps}
         onPress={() => setIsSheetOpen(true)}
       />
       <ActionSheet

@@ -22,13 +22,14 @@ export function DeleteManifestButton({ manifest }) {
     });
     if (!isConfirmed) return;
 
-    deletion.mutate(manifest.id, {
-      onSuccess: () => {
+    // A live update can unmount the button before the response, which would drop `mutate` callbacks.
+    await deletion.mutateAsync(manifest.id).then(
+      () => {
         showSuccessToast('Manifest deleted');
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       },
-      onError: (error) => showErrorToast(getErrorMessage(error)),
-    });
+      (error) => showErrorToast(getErrorMessage(error)),
+    );
   }
 
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/base/Button';
 import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Header } from '../../../components/layout/Header';
 import { HeaderButton } from '../../../components/layout/HeaderButton';
@@ -9,19 +10,31 @@ import { Row } from '../../../components/layout/Row';
 import { Screen } from '../../../components/layout/Screen';
 import { getRouteLabel } from '../../../constants/services';
 import { useManifest } from '../../../hooks/manifests';
+import { useBreakpoints } from '../../../styles/useBreakpoints';
 import { AddPackagesButton } from './AddPackagesButton';
 import { DeleteManifestButton } from './DeleteManifestButton';
 import { ManifestPackages } from './ManifestPackages';
 
 /** Params: `manifestId`. */
-export function ManifestDetailScreen({ route }) {
+export function ManifestDetailScreen({ navigation, route }) {
   const manifestQuery = useManifest(route.params.manifestId);
   const manifest = manifestQuery.data;
+  const isNotFound = manifestQuery.error?.status === 404;
 
-  if (!manifest) {
+  if (!manifest || isNotFound) {
     return (
       <Screen header={<Header back title="Manifest" />}>
-        <QueryView query={manifestQuery} skeleton={<CardListSkeleton detailed />} />
+        {isNotFound ? (
+          <EmptyState
+            illustration="search"
+            title="This manifest was deleted"
+            message="It had no packages, so no customer is affected."
+            actionLabel="Go back"
+            onAction={() => navigation.goBack()}
+          />
+        ) : (
+          <QueryView query={manifestQuery} skeleton={<CardListSkeleton detailed />} />
+        )}
       </Screen>
     );
   }
@@ -58,7 +71,9 @@ function ManifestHeader({ manifest }) {
 
 function ManifestActions({ manifest }) {
   const navigation = useNavigation();
+  const { isNarrow } = useBreakpoints();
   const { id: manifestId, packageCount, hasDeparted } = manifest;
+  const buttonProps = { compact: isNarrow && packageCount > 0, style: styles.action };
 
   return (
     <Row wrap gap="sm" align="flex-start">
@@ -68,11 +83,11 @@ function ManifestActions({ manifest }) {
         <Button
           variant={hasDeparted ? 'primary' : 'soft'}
           title="Update status"
-          style={styles.action}
+          {...buttonProps}
           onPress={() => navigation.navigate('BatchUpdate', { manifestId })}
         />
       )}
-      {!hasDeparted && <AddPackagesButton manifest={manifest} style={styles.action} />}
+      {!hasDeparted && <AddPackagesButton manifest={manifest} {...buttonProps} />}
     </Row>
   );
 }

@@ -5,6 +5,7 @@ import { buildManifest } from '../../../testing/builders/manifest';
 import { buildPackage } from '../../../testing/builders/package';
 import { buildPage } from '../../../testing/builders/page';
 import { buildStaffUser } from '../../../testing/builders/user';
+import { FakeWebSocket } from '../../../testing/FakeWebSocket';
 import { pressButton, pressControl } from '../../../testing/interactions';
 import { renderScreen } from '../../../testing/renderScreen';
 import { ManifestDetailScreen } from './ManifestDetailScreen';
@@ -97,4 +98,14 @@ test('shares the spreadsheet under the reference of the manifest', async () => {
       expect.objectContaining({ fileName: 'Manifest AIR-2027-01.xlsx' }),
     ),
   );
+});
+
+test('says so when a colleague deletes the manifest', async () => {
+  await renderDetail();
+  await screen.findByText('Expected arrival');
+  apiMock.onGet(MANIFEST_PATH).reply(404, { code: 'not_found', message: 'Not found.' });
+
+  FakeWebSocket.latest.emitChange('manifest', 'manifest-1');
+
+  expect(await screen.findByText('This manifest was deleted')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
-import { Banner } from '../../../components/base/Banner';
+import { NoticeCard } from '../../../components/account/NoticeCard';
 import { Button } from '../../../components/base/Button';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { DateField } from '../../../components/form/DateField';
@@ -63,7 +63,7 @@ export function ManifestForm({ manifest }) {
         control={control}
         name="reference"
         label="Reference"
-        placeholder="For example, AIR-0423"
+        placeholder="For example: AIR-0423"
         hint="The air waybill, the bill of lading or your own number."
         autoCapitalize="characters"
         autoComplete="off"
@@ -73,9 +73,9 @@ export function ManifestForm({ manifest }) {
         rules={{ validate: (text) => text.trim() !== '' || 'Enter a reference.' }}
       />
       {manifest?.packageCount > 0 ? (
-        <Banner
+        <NoticeCard
           tone="neutral"
-          icon="lock-closed"
+          icon="lock-closed-outline"
           title={getRouteLabel(manifest)}
           message="The origin and mode are fixed while the manifest has packages."
         />

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/base/Button';
 import { SearchField } from '../../../components/base/SearchField';
 import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Header } from '../../../components/layout/Header';
+import { Row } from '../../../components/layout/Row';
 import { Screen } from '../../../components/layout/Screen';
 import { StaffPackageList } from '../../../components/packages/StaffPackageList';
 import { getRouteLabel } from '../../../constants/services';
@@ -15,6 +17,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { usePackageSelection } from '../../../hooks/usePackageSelection';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { getErrorMessage } from '../../../services/apiError';
+import { sizes } from '../../../styles/theme';
 import { formatCount } from '../../../utils/format';
 import { showErrorToast, showSuccessToast } from '../../../utils/toast';
 import { RefusalGroups } from '../batch/RefusalGroups';
@@ -81,20 +84,17 @@ function WaitingPackages({ manifest }) {
     </Header>
   );
   const footer = (
-    <>
-      <SelectAllButton selection={selection} query={listProps.query} />
+    <Row wrap gap="sm" align="flex-start">
+      <SelectAllButton selection={selection} query={listProps.query} style={styles.selectAll} />
       <Button
-        title={
-          selectedCount > 0
-            ? `Add ${formatCount(selectedCount, 'package')}`
-            : 'Select packages to add'
-        }
+        title={selectedCount > 0 ? `Add ${formatCount(selectedCount, 'package')}` : 'Tick to add'}
         loading={addition.isPending}
         disabled={selectedCount === 0}
         disabledReason={!isOnline && 'Connect to add packages.'}
+        style={styles.add}
         onPress={addSelectedPackages}
       />
-    </>
+    </Row>
   );
 
   return (
@@ -118,3 +118,5 @@ function WaitingPackages({ manifest }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ selectAll: { minHeight: sizes.control }, add: { flexGrow: 1 } });

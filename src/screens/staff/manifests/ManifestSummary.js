@@ -6,6 +6,7 @@ import { Text } from '../../../components/base/Text';
 import { Row } from '../../../components/layout/Row';
 import { ServiceIconTile } from '../../../components/packages/ServiceIconTile';
 import { StatusProgress } from '../../../components/packages/StatusProgress';
+import { useBreakpoints } from '../../../styles/useBreakpoints';
 import {
   formatCount,
   formatDate,
@@ -21,6 +22,7 @@ import { ManifestStatusPill } from './ManifestStatusPill';
  * @param {{ manifest: import('../../../services/schema').Manifest }} props
  */
 export function ManifestSummary({ manifest }) {
+  const { isNarrow } = useBreakpoints();
   const { origin, mode, packageCount, totalCubicFt } = manifest;
 
   return (
@@ -28,7 +30,9 @@ export function ManifestSummary({ manifest }) {
       <Row wrap justify="space-between">
         <Row>
           <ServiceIconTile origin={origin} mode={mode} />
-          <Text variant="heading">{formatCount(packageCount, 'package')}</Text>
+          <Text variant={isNarrow ? 'label' : 'heading'}>
+            {formatCount(packageCount, 'package')}
+          </Text>
         </Row>
         <ManifestStatusPill status={manifest.status} />
       </Row>

@@ -45,7 +45,7 @@ export function OpenManifestsSection() {
       actionLabel="See all"
       onAction={() => navigation.navigate('Manifests')}
     >
-      <QueryView query={manifestsQuery} skeleton={<CardListSkeleton count={2} />}>
+      <QueryView compactError query={manifestsQuery} skeleton={<CardListSkeleton count={2} />}>
         {renderManifests}
       </QueryView>
     </Section>

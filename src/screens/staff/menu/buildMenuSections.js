@@ -3,7 +3,7 @@ import { EDITOR_LINKS } from '../../admin/editorLinks';
 const ACCOUNT_ROWS = [
   {
     route: 'EditProfile',
-    title: 'Your details',
+    title: 'My details',
     subtitle: 'Name and e-mail',
     icon: 'person-outline',
     tone: 'info',
@@ -45,7 +45,7 @@ function buildTaskRows(today) {
     {
       route: 'BatchUpdate',
       title: 'Batch update',
-      subtitle: 'Set the status of many packages',
+      subtitle: 'Move many at once',
       icon: 'layers-outline',
       tone: 'violet',
     },
@@ -75,6 +75,6 @@ export function buildMenuSections(role, today) {
   return [
     { title: 'Tasks', rows: buildTaskRows(today) },
     role === 'admin' && { title: 'Administration', rows: Object.values(EDITOR_LINKS) },
-    { title: 'Your account', rows: ACCOUNT_ROWS },
+    { title: 'Account', rows: ACCOUNT_ROWS },
   ].filter(Boolean);
 }

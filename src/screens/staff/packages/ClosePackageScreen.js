@@ -70,6 +70,7 @@ export function ClosePackageScreen({ navigation, route }) {
         control={form.control}
         name="note"
         label="What happened"
+        placeholder="Type it, or choose a reason below"
         hint="The customer sees this note."
         rules={{ required: 'Say what happened to the package.' }}
       />

@@ -1,4 +1,5 @@
 import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { PackageFiles } from '../../../components/files/PackageFiles';
 import { Header } from '../../../components/layout/Header';
@@ -17,19 +18,31 @@ import { ReceiptDetails } from './ReceiptDetails';
 import { StaffPackageNotices } from './StaffPackageNotices';
 import { StatusActions } from './StatusActions';
 
-export function StaffPackageDetailScreen({ route }) {
+export function StaffPackageDetailScreen({ navigation, route }) {
   const packageQuery = usePackage(route.params.packageId);
   const parcel = packageQuery.data;
+  const isNotFound = packageQuery.error?.status === 404;
 
-  if (!parcel) {
+  if (!parcel || isNotFound) {
     return (
       <Screen header={<Header back title="Package" />}>
-        <QueryView query={packageQuery} skeleton={<CardListSkeleton detailed />} />
+        {isNotFound ? (
+          <EmptyState
+            illustration="search"
+            title="This package is no longer here"
+            message="Its pre-alert was deleted, or it was combined with another package."
+            actionLabel="Go back"
+            onAction={() => navigation.goBack()}
+          />
+        ) : (
+          <QueryView query={packageQuery} skeleton={<CardListSkeleton detailed />} />
+        )}
       </Screen>
     );
   }
 
   const isEditable = parcel.receivedAt !== null && parcel.closedAt === null;
+  const hasFiles = parcel.invoice !== null || parcel.documents.length > 0;
   const header = (
     <Header
       back
@@ -58,9 +71,9 @@ export function StaffPackageDetailScreen({ route }) {
       <PackageLinks parcel={parcel} />
       <ReceiptDetails parcel={parcel} isEditable={isEditable} />
       <Section title="Timeline">
-        <Timeline events={parcel.events} origin={parcel.origin} />
+        <Timeline events={parcel.events} origin={parcel.origin} closedAt={parcel.closedAt} />
       </Section>
-      {parcel.customer && <PackageFiles parcel={parcel} />}
+      {parcel.customer && (hasFiles || parcel.acceptsUploads) && <PackageFiles parcel={parcel} />}
       <PhotoSection parcel={parcel} isEditable={isEditable} />
       <CorrectionHistory packageId={parcel.id} />
     </Screen>

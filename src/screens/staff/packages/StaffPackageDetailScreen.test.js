@@ -4,6 +4,7 @@ import { buildCustomer } from '../../../testing/builders/customer';
 import { buildPackage, buildStatusEvent } from '../../../testing/builders/package';
 import { buildPage } from '../../../testing/builders/page';
 import { buildStaffUser } from '../../../testing/builders/user';
+import { FakeWebSocket } from '../../../testing/FakeWebSocket';
 import { pressButton } from '../../../testing/interactions';
 import { renderScreen } from '../../../testing/renderScreen';
 import { StaffPackageDetailScreen } from './StaffPackageDetailScreen';
@@ -74,4 +75,26 @@ test('offers no change of owner once the package is ready', async () => {
   await renderDetail({ status: 'ready_for_pickup' });
 
   expect(screen.queryByRole('button', { name: 'Change owner' })).not.toBeOnTheScreen();
+});
+
+test('does not label the closing event as needing attention', async () => {
+  const closingEvent = buildStatusEvent({ status: 'exception' });
+
+  await renderDetail({
+    status: 'exception',
+    mainStatus: 'customs',
+    closedAt: closingEvent.at,
+    events: [closingEvent],
+  });
+
+  expect(screen.queryByText('Needs attention')).not.toBeOnTheScreen();
+});
+
+test('replaces a package that no longer exists with an explanation', async () => {
+  await renderDetail();
+  apiMock.onGet('/packages/package-1').reply(404, { code: 'not_found', message: 'Not found.' });
+
+  FakeWebSocket.latest.emitChange('package', 'package-1');
+
+  expect(await screen.findByText('This package is no longer here')).toBeOnTheScreen();
 });

@@ -42,5 +42,5 @@ export function StaffPackageFilters({ filter, baseFilter, onChange }) {
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  chips: { gap: spacing.xs, paddingHorizontal: spacing.lg },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../../components/base/Banner';
-import { Button } from '../../../components/base/Button';
+import { ListCard } from '../../../components/base/ListCard';
+import { ListRow } from '../../../components/base/ListRow';
 import { getParcelStatusDisplay } from '../../../constants/packageStatus';
 import { useSession } from '../../../context/SessionContext';
 
@@ -23,13 +24,14 @@ export function StaffPackageNotices({ parcel }) {
     <>
       {parcel.status !== parcel.mainStatus && statusNotice}
       {parcel.status === 'exception' && user.role === 'admin' && (
-        <Button
-          compact
-          variant="neutral"
-          icon="close-circle-outline"
-          title="Close as lost, returned or seized"
-          onPress={() => openScreen('ClosePackage')}
-        />
+        <ListCard>
+          <ListRow
+            tone="neutral"
+            icon="close-circle-outline"
+            title="Close as lost, returned or seized"
+            onPress={() => openScreen('ClosePackage')}
+          />
+        </ListCard>
       )}
       {parcel.status === 'prealerted' && (
         <Banner

@@ -1,6 +1,7 @@
 import { Avatar } from '../../../components/base/Avatar';
-import { Banner } from '../../../components/base/Banner';
 import { Card } from '../../../components/base/Card';
+import { Divider } from '../../../components/base/Divider';
+import { IconText } from '../../../components/base/IconText';
 import { Text } from '../../../components/base/Text';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
@@ -30,7 +31,10 @@ export function IdentityCard({ customer }) {
           </Text>
         </Stack>
       </Row>
-      <Banner icon="id-card-outline" message="Check this name against a photo ID." />
+      <Divider />
+      <IconText icon="id-card-outline" color="info">
+        Check this name against a photo ID.
+      </IconText>
     </Card>
   );
 }

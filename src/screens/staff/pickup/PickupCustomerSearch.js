@@ -37,7 +37,7 @@ export function PickupCustomerSearch() {
             title="Scan pickup pass"
             icon="qr-code-outline"
             loading={lookupMutation.isPending}
-            disabledReason={!isOnline && 'Connect to the internet to check a pass.'}
+            disabledReason={!isOnline && 'Connect to check a pass.'}
             onPress={() => setIsScannerOpen(true)}
           />
         }

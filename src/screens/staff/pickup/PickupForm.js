@@ -64,7 +64,7 @@ export function PickupForm({ customer, packages, onCollected, ...screenProps }) 
   );
   const disabledReason = isOnline
     ? !hasSelection && 'Tick each package that you hand over.'
-    : 'Connect to the internet to record a pickup.';
+    : 'Connect to record a pickup.';
   return (
     <Screen
       {...screenProps}

@@ -10,7 +10,7 @@ import { ThreadCard } from './ThreadCard';
 
 const renderThread = ({ item }) => <ThreadCard thread={item} />;
 
-export function InboxScreen() {
+export function InboxScreen({ navigation }) {
   const query = useThreads();
   return (
     <Screen scroll={false} header={<InboxHeader />} updatedAt={query.dataUpdatedAt}>
@@ -21,7 +21,9 @@ export function InboxScreen() {
           <EmptyState
             illustration="chat"
             title="No conversations yet"
-            message="Customers’ messages appear here. To write first, find the customer from Today."
+            message="Customers’ messages appear here. You can also write first."
+            actionLabel="Find a customer"
+            onAction={() => navigation.navigate('Today')}
           />
         }
       />

@@ -1,28 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListCard } from '../../../components/base/ListCard';
-import { ListRow } from '../../../components/base/ListRow';
-import { formatCount } from '../../../utils/format';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/base/Card';
+import { Icon } from '../../../components/base/Icon';
+import { Text } from '../../../components/base/Text';
+import { Row } from '../../../components/layout/Row';
+import { radii, sizes, spacing } from '../../../styles/theme';
+import { formatCount, formatNumber } from '../../../utils/format';
 
 function listFollowUps({ deliveryOverdueCount, heldCount, deletionRequestCount }) {
   return [
     deliveryOverdueCount > 0 && {
-      title: formatCount(deliveryOverdueCount, 'overdue delivery', 'overdue deliveries'),
-      subtitle: 'Booked for an earlier day',
-      icon: 'alarm-outline',
+      title: `${formatNumber(deliveryOverdueCount)} overdue`,
+      label: formatCount(deliveryOverdueCount, 'overdue delivery', 'overdue deliveries'),
+      icon: 'car',
       tone: 'danger',
       destination: ['Deliveries', { view: 'overdue' }],
     },
     heldCount > 0 && {
-      title: formatCount(heldCount, 'held package'),
-      subtitle: 'On hold or needing attention',
-      icon: 'pause-circle-outline',
+      title: `${formatNumber(heldCount)} held`,
+      label: formatCount(heldCount, 'held package'),
+      icon: 'cube',
       tone: 'warning',
       destination: ['StaffPackageList', { title: 'Held packages', filter: { queue: 'held' } }],
     },
     deletionRequestCount > 0 && {
-      title: formatCount(deletionRequestCount, 'deletion request'),
-      subtitle: 'To complete within 30 days',
-      icon: 'trash-outline',
+      title: formatCount(deletionRequestCount, 'deletion'),
+      label: formatCount(deletionRequestCount, 'deletion request'),
+      icon: 'person-remove',
       tone: 'neutral',
       destination: ['DeletionRequests'],
     },
@@ -30,7 +34,7 @@ function listFollowUps({ deliveryOverdueCount, heldCount, deletionRequestCount }
 }
 
 /**
- * The queues that are normally empty. It renders nothing when they all are.
+ * The queues that are normally empty, in one row. It renders nothing when they all are.
  * @param {{ today: import('../../../services/schema').Today }} props
  */
 export function FollowUps({ today }) {
@@ -39,14 +43,31 @@ export function FollowUps({ today }) {
   if (followUps.length === 0) return null;
 
   return (
-    <ListCard>
-      {followUps.map(({ destination, ...rowProps }) => (
-        <ListRow
-          key={rowProps.icon}
-          {...rowProps}
+    <Row wrap gap="sm">
+      {followUps.map(({ title, label, icon, tone, destination }) => (
+        <Card
+          key={icon}
+          aria-label={label}
+          style={styles.card}
           onPress={() => navigation.navigate(...destination)}
-        />
+        >
+          <Icon name={icon} size={16} color={tone} />
+          <Text variant="secondaryBold">{title}</Text>
+        </Card>
       ))}
-    </ListCard>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: spacing.xs,
+    borderRadius: radii.input,
+  },
+});

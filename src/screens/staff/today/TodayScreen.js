@@ -12,6 +12,7 @@ import { STAFF_ROLES } from '../../../constants/roles';
 import { useSession } from '../../../context/SessionContext';
 import { useToday } from '../../../hooks/today';
 import { useSearchText } from '../../../hooks/useSearchText';
+import { useBreakpoints } from '../../../styles/useBreakpoints';
 import { formatLongDate } from '../../../utils/format';
 import { SetupChecklist } from '../../admin/SetupChecklist';
 import { OpenManifestsSection } from '../manifests/OpenManifestsSection';
@@ -22,6 +23,7 @@ import { WorkQueuesSkeleton } from './WorkQueuesSkeleton';
 
 export function TodayScreen({ navigation }) {
   const { user } = useSession();
+  const { isNarrow } = useBreakpoints();
   const queryClient = useQueryClient();
   const todayQuery = useToday();
   const { searchText, inputProps } = useSearchText();
@@ -37,7 +39,10 @@ export function TodayScreen({ navigation }) {
         </>
       }
     >
-      <ScanSearchField placeholder="Customer or tracking number" {...inputProps} />
+      <ScanSearchField
+        placeholder={isNarrow ? 'Customer or package' : 'Customer or tracking number'}
+        {...inputProps}
+      />
     </Header>
   );
 
@@ -56,7 +61,7 @@ export function TodayScreen({ navigation }) {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <SetupChecklist />
-      <QueryView query={todayQuery} skeleton={<WorkQueuesSkeleton />}>
+      <QueryView compactError query={todayQuery} skeleton={<WorkQueuesSkeleton />}>
         {(today) => <WorkQueues today={today} />}
       </QueryView>
       <Row wrap>
