@@ -1,8 +1,8 @@
 import { chooseFile } from '../support/device';
 import { buildPdf } from '../support/files';
 import { LONG_NAME } from './customerData';
-import { createSceneDefiner } from './harness/defineScene';
-import { fillFields, pressButton, scrollToText } from './harness/steps';
+import { fillFields, pressButton, scrollToText, waitForText } from './harness/steps';
+import { defineAdminScene, defineRequestScenes } from './staffScenes';
 
 const NEW_SETUP = { hasWarehouseAddresses: false, hasRateCards: false, hasCertificate: false };
 const EMPTY_ADDRESS = { id: 'china', origin: 'CN', mode: 'air', lines: [], labels: [], notes: '' };
@@ -16,45 +16,65 @@ const BLOCKED_REQUEST = {
   isOverdue: true,
   blockingPackageCount: 2,
 };
+const CLOSURES = [
+  { date: '2040-03-06', reason: 'Stocktaking' },
+  { date: '2040-07-20', reason: '' },
+];
+const EDITORS = [
+  { name: 'deletions', title: /^Deletion requests/, apiPath: '/deletion-requests' },
+  { name: 'branches', title: /^Branches/, apiPath: '/branches' },
+  { name: 'rates', title: /^Rates/, apiPath: '/rate-cards/history' },
+  { name: 'addresses', title: /^Warehouse addresses/, apiPath: '/warehouse-addresses' },
+  { name: 'fees', title: /^Delivery fees/, apiPath: '/delivery-fees' },
+  { name: 'closures', title: /^Closure dates/, apiPath: '/closure-dates' },
+  { name: 'certificate', title: /^Tax certificate/, apiPath: '/certificate' },
+  { name: 'staff', title: /^Staff accounts/, apiPath: '/staff' },
+];
 
-const defineScene = createSceneDefiner({ getAccount: ({ admin }) => admin });
+const openClosures = ({ page }) => pressButton(page, 'Menu', /^Closure dates/);
 const openDeletions = ({ page }) => pressButton(page, 'Menu', /^Deletion requests/);
 const openBranches = ({ page }) => pressButton(page, 'Menu', /^Branches/);
 const openRates = ({ page }) => pressButton(page, 'Menu', /^Rates/);
 
-defineScene('admin-setup', () => {}, { patch: { '/setup': NEW_SETUP } });
-defineScene('admin-menu', ({ page }) => pressButton(page, 'Menu'));
+for (const { name, title, apiPath } of EDITORS) {
+  const openEditor = ({ page }) => pressButton(page, 'Menu', title);
+  defineRequestScenes(`admin-${name}`, openEditor, apiPath, defineAdminScene);
+}
 
-defineScene('admin-deletions', async ({ page, capture }) => {
+defineAdminScene('admin-setup', () => {}, { patch: { '/setup': NEW_SETUP } });
+defineAdminScene('admin-menu', ({ page }) => pressButton(page, 'Menu'));
+
+defineAdminScene('admin-deletions', async ({ page, capture }) => {
   await openDeletions({ page });
   await capture('list');
   await pressButton(page, 'Complete deletion');
 });
-defineScene('admin-deletions-empty', openDeletions, { empty: '/deletion-requests' });
-defineScene('admin-deletions-blocked', openDeletions, {
+defineAdminScene('admin-deletions-empty', openDeletions, { empty: '/deletion-requests' });
+defineAdminScene('admin-deletions-blocked', openDeletions, {
   patch: { '/deletion-requests': { items: [BLOCKED_REQUEST] } },
 });
 
-defineScene('admin-branches', async ({ page, capture }) => {
+defineAdminScene('admin-branches', async ({ page, capture }) => {
   await openBranches({ page });
   await capture('list');
   await pressButton(page, /^Half Way Tree/);
   await page.getByRole('switch', { name: 'Active' }).click();
 });
-defineScene('admin-branches-empty', openBranches, { empty: '/branches' });
+defineAdminScene('admin-branches-empty', openBranches, { empty: '/branches' });
 
-defineScene('admin-rates', async ({ page, capture }) => {
+defineAdminScene('admin-rates', async ({ page, capture }) => {
   await openRates({ page });
   await capture('list');
   await pressButton(page, 'Set new rates');
   await capture('form');
   await fillFields(page, { 'First lb': '-800' });
 });
-defineScene('admin-rates-empty', openRates, { empty: '/rate-cards/history' });
-defineScene('admin-rates-loading', openRates, { hold: '/rate-cards/history' });
-defineScene('admin-rates-error', openRates, { fail: '/rate-cards/history' });
+defineAdminScene('admin-rates-empty', openRates, { empty: '/rate-cards/history' });
 
-defineScene(
+defineAdminScene('admin-addresses-saved', ({ page }) =>
+  pressButton(page, 'Menu', /^Warehouse addresses/),
+);
+defineAdminScene(
   'admin-addresses',
   async ({ page, capture }) => {
     await pressButton(page, 'Menu', /^Warehouse addresses/);
@@ -66,7 +86,7 @@ defineScene(
   { patch: { '/warehouse-addresses': { items: [EMPTY_ADDRESS] } } },
 );
 
-defineScene('admin-certificate', async ({ page, capture }) => {
+defineAdminScene('admin-certificate', async ({ page, capture }) => {
   await pressButton(page, 'Menu', /^Tax certificate/);
   await capture('form');
   await chooseFile(
@@ -75,7 +95,7 @@ defineScene('admin-certificate', async ({ page, capture }) => {
   );
 });
 
-defineScene(
+defineAdminScene(
   'admin-staff',
   async ({ page, capture }) => {
     await pressButton(page, 'Menu', /^Staff accounts/);
@@ -83,4 +103,27 @@ defineScene(
     await pressButton(page, 'Add a staff member');
   },
   { offline: true },
+);
+
+defineAdminScene('admin-staff-dialog', async ({ page, staff, capture }) => {
+  await pressButton(page, 'Menu', /^Staff accounts/, staff.user.fullName);
+  await capture('before');
+  await pressButton(page, 'Deactivate');
+  await waitForText(page, 'Deactivate this account?');
+});
+
+defineAdminScene('admin-fees', async ({ page }) => {
+  await pressButton(page, 'Menu', /^Delivery fees/);
+  await fillFields(page, { Kingston: '0', Portland: '' });
+});
+
+defineAdminScene('admin-closures-empty', openClosures, { empty: '/closure-dates' });
+defineAdminScene(
+  'admin-closures',
+  async ({ page, capture }) => {
+    await openClosures({ page });
+    await capture('list');
+    await pressButton(page, /^Reopen/);
+  },
+  { patch: { '/closure-dates': { items: CLOSURES } } },
 );
