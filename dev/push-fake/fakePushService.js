@@ -51,6 +51,8 @@ export function createFakePushService(apiUrl) {
       return subscribeToEvent('pushOpen', handler);
     },
     showNotification: async (push) => receivePush(push),
+
+    dismissNotifications: async () => writeSetting('launchPush', null),
   };
 }
 

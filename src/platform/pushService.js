@@ -27,6 +27,7 @@ export function createPushService(storage) {
     onReceive,
     onOpen,
     showNotification,
+    dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
   };
 }
 

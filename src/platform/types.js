@@ -44,6 +44,7 @@
  * @property {(handler: (push: Push) => void) => () => void} onOpen
  *   Also reports, once, the notification that launched the app.
  * @property {(push: Push) => Promise<void>} showNotification
+ * @property {() => Promise<void>} dismissNotifications Removes those that the system still shows.
  */
 
 /**

@@ -93,7 +93,11 @@ export class SessionStore {
     this.#state?.queryClient.clear();
     const queryClient = createQueryClient();
     this.#setState({ token: null, user: null, isNewAccount: false, queryClient });
-    await Promise.all([clearPersistedCache(), this.#platform.downloads.clearDownloads()]);
+    await Promise.all([
+      clearPersistedCache(),
+      this.#platform.downloads.clearDownloads(),
+      this.#platform.pushService.dismissNotifications(),
+    ]);
   }
 
   async #endSession() {

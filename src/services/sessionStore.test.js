@@ -87,6 +87,7 @@ test.each([
   await signIn(firstUser);
   await fetchPackages();
   platform.downloads.clearDownloads.mockClear();
+  platform.pushService.dismissNotifications.mockClear();
 
   await endSession();
   await flushStorageWrites();
@@ -95,6 +96,7 @@ test.each([
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(await platform.secureStorage.getItem('session')).toBeNull();
   expect(platform.downloads.clearDownloads).toHaveBeenCalled();
+  expect(platform.pushService.dismissNotifications).toHaveBeenCalled();
 });
 
 test('shows the next account nothing when the cache outlasts a sign-out', async () => {

@@ -17,6 +17,7 @@ export function createFakePlatform(overrides) {
       onReceive: jest.fn(() => () => {}),
       onOpen: jest.fn(() => () => {}),
       showNotification: jest.fn(async () => {}),
+      dismissNotifications: jest.fn(async () => {}),
     },
     PdfView: jest.fn(() => null),
     BarcodeView: jest.fn(() => null),
