@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   shortContainer: { gap: spacing.xs, paddingTop: 0 },
   title: { marginTop: spacing.sm },
   action: { marginTop: spacing.lg, maxWidth: '100%' },
-  shortAction: { marginTop: spacing.xs },
+  shortAction: { marginTop: spacing.sm },
 });
