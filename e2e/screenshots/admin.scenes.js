@@ -86,6 +86,12 @@ defineAdminScene(
   { patch: { '/warehouse-addresses': { items: [EMPTY_ADDRESS] } } },
 );
 
+defineAdminScene('admin-addresses-dialog', async ({ page, capture }) => {
+  await pressButton(page, 'Menu', /^Warehouse addresses/, /^Florida air/, 'Edit labels');
+  await capture('before');
+  await pressButton(page, 'Remove line 2');
+});
+
 defineAdminScene('admin-certificate', async ({ page, capture }) => {
   await pressButton(page, 'Menu', /^Tax certificate/);
   await capture('form');

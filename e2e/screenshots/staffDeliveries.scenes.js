@@ -45,7 +45,11 @@ defineStaffScene('staff-board-long', async ({ page, staff, capture }) => {
 
 defineStaffScene('staff-delivery', pressOnBoard(/^Andre Campbell/));
 defineStaffScene('staff-delivery-failed', pressOnBoard('Failed', 'Mark as failed'));
-defineRequestScenes('staff-delivery', pressOnBoard(/^Andre Campbell/), '/delivery-requests/*');
+defineStaffScene('staff-delivery-cancel', async ({ page }) => {
+  await pressTab(page, 'Deliveries', 'Upcoming');
+  await pressButton(page, 'More actions', 'Cancel delivery');
+  await waitForText(page, 'Why is it cancelled?');
+});
 
 defineStaffScene('staff-proof', async ({ page, capture }) => {
   await openBoard({ page });

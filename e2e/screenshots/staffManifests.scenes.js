@@ -72,6 +72,15 @@ defineStaffScene('staff-manifest-scan', async ({ page, staff, capture }) => {
   await waitForText(page, '1 not added');
 });
 
+defineStaffScene('staff-manifest-dialog', async ({ page, staff, capture }) => {
+  const { reference } = await createManifest(staff);
+  await openManifests({ page });
+  await pressButton(page, reference, 'Delete');
+  await capture('delete');
+  await pressButton(page, 'Cancel', 'Add packages', 'Add all waiting');
+  await waitForText(page, 'Everything waiting');
+});
+
 defineStaffScene('staff-batch', ({ page }) => pressButton(page, 'Batch update'));
 defineRequestScenes('staff-batch', openBatchForm, '/packages/status-options');
 

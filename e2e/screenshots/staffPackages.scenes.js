@@ -37,7 +37,6 @@ defineStaffScene('staff-package', async ({ page, capture }) => {
   await scrollToText(page, 'Warehouse photo');
 });
 defineStaffScene('staff-package-missing', openPackage, { missing: '/packages/*' });
-defineRequestScenes('staff-package', openPackage, '/packages/*');
 
 defineStaffScene(
   'staff-package-long-offline',

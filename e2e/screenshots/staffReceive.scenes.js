@@ -32,6 +32,12 @@ defineStaffScene('staff-receive-route-sheet', async ({ page, capture }) => {
   await pressButton(page, 'Origin and mode');
 });
 
+defineStaffScene('staff-receive-clear-dialog', async ({ page }) => {
+  await openReceive({ page });
+  await fillFields(page, { 'Tracking number': generateTrackingNumber(), Weight: '3.2' });
+  await pressButton(page, 'Clear this box');
+});
+
 defineStaffScene('staff-receive-repeat', async ({ page, capture }) => {
   await openReceive({ page });
   await scanBarcode(page, RECEIVED_NUMBER);

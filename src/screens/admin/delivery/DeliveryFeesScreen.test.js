@@ -37,6 +37,6 @@ test('refuses a fee with cents', async () => {
 
   await pressButton('Save fees');
 
-  expect(await screen.findByText('Enter whole dollars')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter whole dollars.')).toBeOnTheScreen();
   expect(getRequestBodies('put', '/delivery-fees')).toEqual([]);
 });

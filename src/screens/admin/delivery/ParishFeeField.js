@@ -7,7 +7,7 @@ const MAX_FEE_JMD = 1_000_000;
 const MIN_FIELD_WIDTH = 150;
 
 const RULES = {
-  validate: (text) => Number.isInteger(parseNumber(text).value ?? 0) || 'Enter whole dollars',
+  validate: (text) => Number.isInteger(parseNumber(text).value ?? 0) || 'Enter whole dollars.',
 };
 
 function describeFee(feeJmd, initialFeeJmd) {

@@ -4,7 +4,7 @@ import { Row } from '../../../components/layout/Row';
 import { getNextKeyProps } from '../../../hooks/useFormSubmit';
 
 const MIN_FIELD_WIDTH = 120;
-const RULES = { required: 'Enter an amount' };
+const RULES = { required: 'Enter an amount.' };
 
 /**
  * Required NumberFields in two columns, or in one at a large text size.

@@ -2,7 +2,7 @@ const ACCESS_CHANGES = {
   promote: {
     access: { role: 'admin' },
     title: 'Make admin',
-    subtitle: 'Adds rates, branches and accounts',
+    subtitle: 'Lets them edit rates and accounts',
     question: 'Make this account an admin?',
     icon: 'shield-checkmark-outline',
     consequence: 'will be able to edit rates, branches, addresses and staff accounts.',

@@ -17,7 +17,6 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { usePackageSelection } from '../../../hooks/usePackageSelection';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { getErrorMessage } from '../../../services/apiError';
-import { sizes } from '../../../styles/theme';
 import { formatCount } from '../../../utils/format';
 import { showErrorToast, showSuccessToast } from '../../../utils/toast';
 import { RefusalGroups } from '../batch/RefusalGroups';
@@ -85,8 +84,9 @@ function WaitingPackages({ manifest }) {
   );
   const footer = (
     <Row wrap gap="sm" align="flex-start">
-      <SelectAllButton selection={selection} query={listProps.query} style={styles.selectAll} />
+      <SelectAllButton selection={selection} query={listProps.query} />
       <Button
+        compact
         title={selectedCount > 0 ? `Add ${formatCount(selectedCount, 'package')}` : 'Tick to add'}
         loading={addition.isPending}
         disabled={selectedCount === 0}
@@ -119,4 +119,4 @@ function WaitingPackages({ manifest }) {
   );
 }
 
-const styles = StyleSheet.create({ selectAll: { minHeight: sizes.control }, add: { flexGrow: 1 } });
+const styles = StyleSheet.create({ add: { flexGrow: 1 } });
