@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -35,7 +36,7 @@ func Open(ctx context.Context, config Config, now func() time.Time) (*gorm.DB, e
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(sendUUIDsAsText))
 	pool.SetMaxOpenConns(config.MaxConnectionCount)
 	pool.SetMaxIdleConns(config.MaxConnectionCount)
 	pool.SetConnMaxIdleTime(time.Minute)
@@ -75,4 +76,12 @@ func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	// JIT compilation takes longer than any statement of this server runs.
 	config.RuntimeParams["jit"] = "off"
 	return config, nil
+}
+
+// A uuid.UUID reaches pgx as a string, which its binary codec encodes only through a slow fallback.
+func sendUUIDsAsText(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name: "uuid", OID: pgtype.UUIDOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.TextCodec{}},
+	})
+	return nil
 }

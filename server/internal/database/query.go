@@ -23,6 +23,12 @@ func NewID() uuid.UUID {
 	return uuid.Must(uuid.NewV7())
 }
 
+// SelectSQL is a SELECT list for gorm.DB.Clauses. gorm.DB.Select would first try a long list as a
+// field name, which takes as long as scanning a row.
+func SelectSQL(columns string) clause.Select {
+	return clause.Select{Columns: []clause.Column{{Name: columns, Raw: true}}}
+}
+
 // RunInTransaction commits when operation returns a nil error, and rolls back otherwise.
 func RunInTransaction[Result any](
 	ctx context.Context, db *gorm.DB, operation func(tx *gorm.DB) (Result, error),

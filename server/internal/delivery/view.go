@@ -64,7 +64,7 @@ func (s *Service) List(ctx context.Context, viewer account.User, filter ListFilt
 }
 
 func queryViews(db *gorm.DB, viewer account.User) *gorm.DB {
-	return viewer.RestrictToOwner(db.Select(viewColumns), "user_id")
+	return viewer.RestrictToOwner(db.Clauses(database.SelectSQL(viewColumns)), "user_id")
 }
 
 func findView(db *gorm.DB, viewer account.User, requestID uuid.UUID) (View, error) {

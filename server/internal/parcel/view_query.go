@@ -52,7 +52,7 @@ func queryViews(db *gorm.DB, viewer account.User) *gorm.DB {
 	if viewer.IsStaff() {
 		columns = staffViewColumns
 	}
-	return viewer.RestrictToOwner(db.Table("packages").Select(columns), "packages.user_id")
+	return viewer.RestrictToOwner(db.Table("packages").Clauses(database.SelectSQL(columns)), "packages.user_id")
 }
 
 func findView(db *gorm.DB, viewer account.User, packageID uuid.UUID) (View, error) {
