@@ -14,7 +14,7 @@ var addressByOwner = map[string]delivery.AddressDetails{
 		Label: "Home", Line1: "12 Example Avenue", Town: "Liguanea", Parish: "St. Andrew",
 		Directions: "Green gate after the pharmacy. Ring the top bell.", Lat: new(18.02041), Lng: new(-76.76823),
 	},
-	andre:   {Label: "Home", Line1: "4 Example Close", Town: "Barbican", Parish: "St. Andrew", Directions: "Tell the guard it's for townhouse 7."},
+	andre:   {Label: "Home", Line1: "4 Example Close", Town: "Barbican", Parish: "St. Andrew", Directions: "Tell the guard it’s for townhouse 7."},
 	marcia:  {Label: "Shop", Line1: "Shop 7, Example Plaza", Town: "Liguanea", Parish: "St. Andrew"},
 	shanice: {Label: "Home", Line1: "28 Example Drive", Town: "Portmore", Parish: "St. Catherine"},
 	omar:    {Label: "Workshop", Line1: "9 Example Lane", Town: "Spanish Town", Parish: "St. Catherine"},

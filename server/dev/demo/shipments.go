@@ -74,7 +74,7 @@ func (s *seeder) submitInvoice(purchase purchase) {
 	owner, packageID := s.customerByName[purchase.owner], s.packageIDByDescription[purchase.description]
 	invoice := lo.Must(s.Parcels.UploadInvoice(s.ctx, owner, packageID, drawInvoice(purchase), parcel.InvoiceInput{}))
 	if purchase.invoiceStatus != submitted {
-		review := parcel.ReviewInput{Decision: purchase.invoiceStatus, Reason: "The total paid isn't visible."}
+		review := parcel.ReviewInput{Decision: purchase.invoiceStatus, Reason: "The total paid isn’t visible."}
 		lo.Must(s.Parcels.ReviewInvoice(s.ctx, s.clerk, invoice.ID, review))
 	}
 }

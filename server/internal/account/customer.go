@@ -35,7 +35,7 @@ type CustomerFilter struct {
 }
 
 // ErrCustomerNotFound is returned when no customer has the given id or account number.
-var ErrCustomerNotFound = apperror.NewNotFound("We couldn't find this customer.")
+var ErrCustomerNotFound = apperror.NewNotFound("We couldn’t find this customer.")
 
 // A part of a phone or account number, once compacted.
 var numberSearchPattern = regexp.MustCompile(`^(SJ)?[+(.)]*\d[\d(.)]*$`)

@@ -13,7 +13,7 @@ import (
 )
 
 var errInvalidCredentials = apperror.New(http.StatusUnauthorized, "invalid_credentials",
-	"That e-mail and password don't match.")
+	"That e-mail and password don’t match.")
 
 // LoginInput is a user's credentials.
 type LoginInput struct {

@@ -17,8 +17,8 @@ var errWrongCurrentPassword = &apperror.Error{
 	// Not 401, which would sign the app out.
 	HTTPStatus: http.StatusForbidden,
 	Code:       "wrong_password",
-	Message:    "That isn't your current password.",
-	Fields:     map[string]string{"currentPassword": "That isn't your current password."},
+	Message:    "That isn’t your current password.",
+	Fields:     map[string]string{"currentPassword": "That isn’t your current password."},
 }
 
 // PasswordChangeInput replaces a password that the user knows.

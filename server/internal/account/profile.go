@@ -30,7 +30,7 @@ type ProfileInput struct {
 
 var (
 	errCompanyNameRequired = apperror.NewInvalidField("companyName", userinput.RequiredMessage)
-	errBranchUnavailable   = apperror.NewInvalidField("defaultBranchId", "This branch isn't available. Choose another.")
+	errBranchUnavailable   = apperror.NewInvalidField("defaultBranchId", "This branch isn’t available. Choose another.")
 )
 
 // UpdateProfile applies input to actor. A new e-mail requires the current password, because the

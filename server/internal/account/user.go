@@ -74,7 +74,7 @@ type Service struct {
 }
 
 var (
-	errUserNotFound = apperror.NewNotFound("We couldn't find this account.")
+	errUserNotFound = apperror.NewNotFound("We couldn’t find this account.")
 	errEmailTaken   = apperror.NewInvalidField("email", "An account with this e-mail already exists.")
 )
 

@@ -53,7 +53,7 @@ func NewInvalidFields(message string, fields map[string]string) *Error {
 }
 
 // ErrForbidden refuses an operation that the user's role does not allow.
-var ErrForbidden = New(http.StatusForbidden, "forbidden", "Your account isn't allowed to do this.")
+var ErrForbidden = New(http.StatusForbidden, "forbidden", "Your account isn’t allowed to do this.")
 
 // IsRefusal reports whether err is or wraps an *Error.
 func IsRefusal(err error) bool {

@@ -51,9 +51,9 @@ type BranchFilter struct {
 }
 
 var (
-	errBranchNotFound      = apperror.NewNotFound("We couldn't find this branch.")
+	errBranchNotFound      = apperror.NewNotFound("We couldn’t find this branch.")
 	errReplacementRequired = apperror.NewInvalidField("replacementBranchId",
-		"Choose an open branch to take over this branch's customers and waiting packages.")
+		"Choose an open branch to take over this branch’s customers and waiting packages.")
 )
 
 // ListBranches returns branches by name, the active ones first.

@@ -30,7 +30,7 @@ type CertificateInput struct {
 	ValidUntil calendar.Date `form:"validUntil" validate:"date"`
 }
 
-var errNoCertificate = apperror.NewNotFound("The tax certificate isn't available yet.")
+var errNoCertificate = apperror.NewNotFound("The tax certificate isn’t available yet.")
 
 var replaceCertificateOnConflict = clause.OnConflict{
 	Columns:   []clause.Column{{Name: "singleton"}},

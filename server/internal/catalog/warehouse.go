@@ -68,5 +68,5 @@ func (s *Service) UpdateWarehouseAddress(ctx context.Context, warehouseID string
 	address := WarehouseAddress{Lines: lines, Labels: append([]string{}, input.Labels...), Notes: input.Notes}
 	update := s.DB.WithContext(ctx).Clauses(clause.Returning{}).Where("id = ?", warehouseID).
 		Select("lines", "labels", "notes").Updates(&address)
-	return address, database.RequireAffectedRow(update, apperror.NewNotFound("We couldn't find this warehouse."))
+	return address, database.RequireAffectedRow(update, apperror.NewNotFound("We couldn’t find this warehouse."))
 }

@@ -30,6 +30,6 @@ func checkNoBlockingPackages(tx *gorm.DB, userID uuid.UUID) error {
 	if omittedCount := len(packages) - len(names); omittedCount > 0 {
 		names = append(names, fmt.Sprintf("and %d more", omittedCount))
 	}
-	message := "This account can't be deleted until these packages are delivered or collected: " + strings.Join(names, ", ") + "."
+	message := "This account can’t be deleted until these packages are delivered or collected: " + strings.Join(names, ", ") + "."
 	return apperror.NewConflict("deletion_blocked", message).WithDetail("packages", packages)
 }

@@ -45,9 +45,9 @@ var actionsByStatus = map[Status][]Action{
 }
 
 var (
-	errActionNotAllowed = apperror.NewConflict("action_not_allowed", "This delivery has changed, so that isn't possible now.")
+	errActionNotAllowed = apperror.NewConflict("action_not_allowed", "This delivery has changed, so that isn’t possible now.")
 	errCancelTooLate    = apperror.NewConflict("cancel_deadline_passed",
-		"A delivery can be cancelled until the day before. Message support and we'll help.")
+		"A delivery can be cancelled until the day before. Message support and we’ll help.")
 )
 
 // ApplyAction updates a request and its packages in one transaction.

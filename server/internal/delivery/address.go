@@ -31,7 +31,7 @@ type Address struct {
 }
 
 var (
-	errAddressNotFound  = apperror.NewNotFound("We couldn't find this address.")
+	errAddressNotFound  = apperror.NewNotFound("We couldn’t find this address.")
 	errTooManyAddresses = apperror.NewConflict("too_many_addresses", "You can save up to 100 addresses. Delete one first.")
 )
 

@@ -66,7 +66,7 @@ func lockReadyPackages(tx *gorm.DB, userID uuid.UUID, packageIDs []uuid.UUID) ([
 	}
 	for _, pkg := range packages {
 		if pkg.Status != parcel.StatusReady {
-			return nil, apperror.NewConflict("not_ready", pkg.GetLabel()+" isn't ready for delivery.")
+			return nil, apperror.NewConflict("not_ready", pkg.GetLabel()+" isn’t ready for delivery.")
 		}
 	}
 	return packages, nil
@@ -85,14 +85,14 @@ func checkSlotDate(tx *gorm.DB, slotDate calendar.Date) error {
 	bookableDates, err := findBookableDates(tx)
 	if err == nil && !slices.Contains(bookableDates, slotDate) {
 		return apperror.NewInvalidField("slotDate",
-			"We can't deliver on "+slotDate.FormatForUser()+". Choose a business day from tomorrow to 14 days ahead.")
+			"We can’t deliver on "+slotDate.FormatForUser()+". Choose a business day from tomorrow to 14 days ahead.")
 	}
 	return err
 }
 
 func checkFee(address quotedAddress, quotedFeeJMD int64) error {
 	if address.FeeJMD == nil {
-		return apperror.NewConflict("parish_not_served", "We don't deliver to "+address.Parish+" yet. You can collect at your branch.")
+		return apperror.NewConflict("parish_not_served", "We don’t deliver to "+address.Parish+" yet. You can collect at your branch.")
 	}
 	if *address.FeeJMD != quotedFeeJMD {
 		message := "The delivery fee has changed to J$" + userinput.FormatInteger(*address.FeeJMD) + ". Confirm again to accept it."

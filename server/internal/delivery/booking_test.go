@@ -67,7 +67,7 @@ func TestPackageThatIsNotReadyIsRefusedByName(t *testing.T) {
 
 	refusal := customer.Post("/delivery-requests", booking).RequireRefusal(http.StatusConflict)
 
-	assert.Equal(t, pkg.TrackingNumber+" isn't ready for delivery.", refusal.Message)
+	assert.Equal(t, pkg.TrackingNumber+" isn’t ready for delivery.", refusal.Message)
 }
 
 func TestPackageThatIsAlreadyBookedIsRefusedByName(t *testing.T) {

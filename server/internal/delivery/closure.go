@@ -18,7 +18,7 @@ type ClosureDate struct {
 }
 
 var (
-	errClosureNotFound = apperror.NewNotFound("This date isn't closed.")
+	errClosureNotFound = apperror.NewNotFound("This date isn’t closed.")
 	errClosureInPast   = apperror.NewInvalidField("date", "Choose today or a later date.")
 )
 

@@ -85,7 +85,7 @@ func TestParishWithoutAFeeCannotBeBooked(t *testing.T) {
 
 	refusal := customer.Post("/delivery-requests", booking).RequireRefusal(http.StatusConflict)
 
-	assert.Contains(t, refusal.Message, "We don't deliver to St. Andrew")
+	assert.Contains(t, refusal.Message, "We don’t deliver to St. Andrew")
 }
 
 func TestFeeChangedSinceTheQuoteIsRefusedWithTheNewFee(t *testing.T) {

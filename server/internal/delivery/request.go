@@ -65,7 +65,7 @@ type Service struct {
 	Files *filestore.Store
 }
 
-var errRequestNotFound = apperror.NewNotFound("We couldn't find this delivery.")
+var errRequestNotFound = apperror.NewNotFound("We couldn’t find this delivery.")
 
 func findRequest(db *gorm.DB, viewer account.User, requestID uuid.UUID) (Request, error) {
 	return database.FindRow[Request](viewer.RestrictToOwner(db.Where("id = ?", requestID), "user_id"), errRequestNotFound)

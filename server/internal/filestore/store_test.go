@@ -60,7 +60,7 @@ func TestRefusalNamesTheAcceptedTypes(t *testing.T) {
 
 	_, err := saveFile(store, apptest.PDF, filestore.Images)
 
-	require.ErrorContains(t, err, "This file isn't a JPEG or PNG photo.")
+	require.ErrorContains(t, err, "This file isn’t a JPEG or PNG photo.")
 	assert.Empty(t, listFileNames(directory))
 }
 

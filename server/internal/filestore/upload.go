@@ -57,7 +57,7 @@ func validateUpload(upload Upload, accepted AcceptedTypes) (string, error) {
 	mimeType := http.DetectContentType(header[:byteCount])
 	if !slices.Contains(accepted.mimeTypes, mimeType) {
 		return "", apperror.New(http.StatusUnsupportedMediaType, "unsupported_file_type",
-			"This file isn't "+accepted.description+". Choose another one.")
+			"This file isn’t "+accepted.description+". Choose another one.")
 	}
 	return mimeType, nil
 }

@@ -20,8 +20,8 @@ import (
 const maxJSONBodyBytes = 1 << 20
 
 var (
-	errNotFound     = apperror.NewNotFound("We couldn't find that.")
-	errMalformed    = apperror.New(http.StatusBadRequest, "malformed_request", "We couldn't read this request. Check what you entered.")
+	errNotFound     = apperror.NewNotFound("We couldn’t find that.")
+	errMalformed    = apperror.New(http.StatusBadRequest, "malformed_request", "We couldn’t read this request. Check what you entered.")
 	errBodyTooLarge = apperror.New(http.StatusRequestEntityTooLarge, "body_too_large", "This request is larger than 1 MB.")
 )
 

@@ -38,8 +38,8 @@ type Service struct {
 
 var (
 	errReferenceTaken = apperror.NewInvalidField("reference", "Another manifest has this reference.")
-	errArrivalTooSoon = apperror.NewInvalidField("expectedArrivalDate", "The arrival can't be before the departure.")
-	errNotEmpty       = apperror.NewConflict("manifest_not_empty", "Remove this manifest's packages first.")
+	errArrivalTooSoon = apperror.NewInvalidField("expectedArrivalDate", "The arrival can’t be before the departure.")
+	errNotEmpty       = apperror.NewConflict("manifest_not_empty", "Remove this manifest’s packages first.")
 )
 
 // Create adds an empty manifest.

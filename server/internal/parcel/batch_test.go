@@ -55,7 +55,7 @@ func TestBatchOfAnUnknownManifestIsNotFound(t *testing.T) {
 
 	response := server.Staff.Post("/packages/batch-status", apptest.Fields{"manifestId": uuid.New(), "status": "in_transit"})
 
-	assert.Equal(t, "We couldn't find this manifest.", response.RequireRefusal(http.StatusNotFound).Message)
+	assert.Equal(t, "We couldn’t find this manifest.", response.RequireRefusal(http.StatusNotFound).Message)
 }
 
 func listStatusOptions(staff *apptest.Client, packages ...parcel.View) []parcel.StatusOption {

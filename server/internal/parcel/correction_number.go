@@ -9,7 +9,7 @@ import (
 	"swallowtail/server/internal/tracking"
 )
 
-var errNumberInUse = apperror.NewInvalidField("trackingNumber", "Another customer's package was already received under this number.")
+var errNumberInUse = apperror.NewInvalidField("trackingNumber", "Another customer’s package was already received under this number.")
 
 func correctTrackingNumber(tx *gorm.DB, pkg *Package, input CorrectionInput) error {
 	if input.TrackingNumber == nil {

@@ -44,8 +44,8 @@ const documentJSON = `json_build_object('id', id, 'packageId', package_id, 'kind
 var pathByDocumentKind = map[DocumentKind]string{KindInvoice: "/invoices/", KindCommercial: "/documents/"}
 
 var (
-	errDocumentNotFound = apperror.NewNotFound("We couldn't find this file. It may have been replaced.")
-	errUploadsClosed    = apperror.NewConflict("uploads_closed", "This package has cleared customs, so its files can't be changed.")
+	errDocumentNotFound = apperror.NewNotFound("We couldn’t find this file. It may have been replaced.")
+	errUploadsClosed    = apperror.NewConflict("uploads_closed", "This package has cleared customs, so its files can’t be changed.")
 	errUnmatched        = apperror.NewConflict("unmatched", "Assign this package to a customer first.")
 	errTooManyDocuments = apperror.NewConflict("too_many_documents", "A package can have up to five documents. Remove one first.")
 )

@@ -67,7 +67,7 @@ func TestBadFileGetsItsOwnMessageAndKeepsThePreviousInvoice(t *testing.T) {
 	}{
 		{slices.Concat(apptest.PDF, make([]byte, 12<<20)), http.StatusRequestEntityTooLarge, "This file is larger than 10 MB."},
 		{[]byte{}, http.StatusUnprocessableEntity, "This file is empty."},
-		{[]byte("<html>named upload.pdf</html>"), http.StatusUnsupportedMediaType, "This file isn't a JPEG, PNG or PDF."},
+		{[]byte("<html>named upload.pdf</html>"), http.StatusUnsupportedMediaType, "This file isn’t a JPEG, PNG or PDF."},
 	} {
 		refusal := sendFile(customer, pkg.ID, "/invoice", testCase.content).RequireRefusal(testCase.expectedStatus)
 

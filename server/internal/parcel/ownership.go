@@ -11,7 +11,7 @@ import (
 
 const returnedPreAlertNote = "The package we received turned out to be a different one. We kept your details as a pre-alert."
 
-var errOwnerFixed = apperror.NewConflict("owner_fixed", "This package has cleared customs, so its owner can't be changed.")
+var errOwnerFixed = apperror.NewConflict("owner_fixed", "This package has cleared customs, so its owner can’t be changed.")
 
 func correctOwner(tx *gorm.DB, pkg *Package, ownerID *uuid.UUID) error {
 	if ownerID == nil || pkg.isOwnedBy(*ownerID) {

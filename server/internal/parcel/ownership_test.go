@@ -41,7 +41,7 @@ func TestPackageCannotBeAssignedToStaff(t *testing.T) {
 
 	response := sendCorrection(server, receiveUnlabeled(server).ID, withOwner(server.Admin))
 
-	assert.Equal(t, "We couldn't find this customer.", response.RequireRefusal(http.StatusNotFound).Message)
+	assert.Equal(t, "We couldn’t find this customer.", response.RequireRefusal(http.StatusNotFound).Message)
 }
 
 // receiveWithCustomerData returns a package with everything that a customer can enter, and an approval.

@@ -81,7 +81,7 @@ type Service struct {
 }
 
 // ErrNotFound is returned for a package that is absent or belongs to another customer.
-var ErrNotFound = apperror.NewNotFound("We couldn't find this package.")
+var ErrNotFound = apperror.NewNotFound("We couldn’t find this package.")
 
 // GetLabel returns how messages to the owner refer to the package.
 func (p *Package) GetLabel() string {

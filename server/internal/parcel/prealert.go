@@ -25,9 +25,9 @@ type PreAlertInput struct {
 }
 
 var (
-	errDuplicatePreAlert = apperror.NewConflict("duplicate_pre_alert", "You've already added a pre-alert for this tracking number.")
-	errPreAlertReceived  = apperror.NewConflict("pre_alert_received", "We've received this package, so its pre-alert can't be changed.")
-	errValueLocked       = apperror.NewInvalidField("declaredValueUsd", "The invoice is approved, so the value can't be changed.")
+	errDuplicatePreAlert = apperror.NewConflict("duplicate_pre_alert", "You’ve already added a pre-alert for this tracking number.")
+	errPreAlertReceived  = apperror.NewConflict("pre_alert_received", "We’ve received this package, so its pre-alert can’t be changed.")
+	errValueLocked       = apperror.NewInvalidField("declaredValueUsd", "The invoice is approved, so the value can’t be changed.")
 )
 
 // CreatePreAlert adds a package in the pre-alerted status, or merges into the received one.

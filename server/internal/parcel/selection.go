@@ -15,11 +15,11 @@ type Selection struct {
 }
 
 // ErrManifestNotFound is returned for an unknown manifest id.
-var ErrManifestNotFound = apperror.NewNotFound("We couldn't find this manifest.")
+var ErrManifestNotFound = apperror.NewNotFound("We couldn’t find this manifest.")
 
 var (
 	errInvalidSelection = apperror.NewInvalidField("packageIds", "Choose either packages or a manifest.")
-	errHeldOnManifest   = apperror.NewConflict("side_state", "This package is held, so it doesn't move with its manifest.")
+	errHeldOnManifest   = apperror.NewConflict("side_state", "This package is held, so it doesn’t move with its manifest.")
 	errDispatched       = apperror.NewConflict("on_dispatched_delivery", "This package is out on a delivery. Use the delivery board.")
 )
 

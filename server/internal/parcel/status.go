@@ -34,14 +34,14 @@ var (
 
 // The refusals that other packages also give.
 var (
-	ErrNotReceived = apperror.NewConflict("not_received", "This package hasn't been received yet.")
+	ErrNotReceived = apperror.NewConflict("not_received", "This package hasn’t been received yet.")
 	ErrClosed      = apperror.NewConflict("package_closed", "This package is closed.")
 )
 
 var (
 	errBackwards          = apperror.NewConflict("status_backwards", "This package is already past that status.")
 	errNoteRequired       = apperror.NewConflict("note_required", "Add a note to resume at an earlier status.")
-	errNotReady           = apperror.NewConflict("not_ready", "This package isn't ready for pickup yet.")
+	errNotReady           = apperror.NewConflict("not_ready", "This package isn’t ready for pickup yet.")
 	errInvoiceNotApproved = apperror.NewConflict("invoice_not_approved", "Invoice not approved")
 	errRecipientRequired  = apperror.NewConflict("recipient_required", "Enter who received the package.")
 )

@@ -36,7 +36,7 @@ type Service struct {
 
 const threadColumns = "users.id, " + account.CustomerJSON + " AS customer, support_threads.*"
 
-var errThreadNotFound = apperror.NewNotFound("We couldn't find this conversation.")
+var errThreadNotFound = apperror.NewNotFound("We couldn’t find this conversation.")
 
 var unreadThenLatestFirst = database.SortKey[Thread]{
 	Columns: []string{"(unread_by_staff > 0)", "last_message_at", "user_id"}, Descending: true,

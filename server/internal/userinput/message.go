@@ -13,7 +13,7 @@ import (
 // The messages that other packages also put beside a field.
 const (
 	RequiredMessage     = "This is required."
-	InvalidValueMessage = "This value isn't valid."
+	InvalidValueMessage = "This value isn’t valid."
 )
 
 var fixedMessageByTag = map[string]string{

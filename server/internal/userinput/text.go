@@ -41,7 +41,7 @@ func trimStrings(value reflect.Value, fieldName string) error {
 	switch value.Kind() {
 	case reflect.String:
 		if !IsStorable(value.String()) {
-			return apperror.NewInvalidField(fieldName, "This text has a character that we can't save. Type it again.")
+			return apperror.NewInvalidField(fieldName, "This text has a character that we can’t save. Type it again.")
 		}
 		value.SetString(strings.TrimFunc(value.String(), isInvisible))
 	case reflect.Pointer:

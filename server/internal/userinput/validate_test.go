@@ -38,8 +38,8 @@ func TestInvalidFieldGetsAMessageThatNamesTheCause(t *testing.T) {
 	}{
 		"blank text":          {form{Name: new(" \t")}, "name", "This is required."},
 		"long text":           {form{Name: new("abcdef")}, "name", "Use 5 characters or fewer."},
-		"NUL character":       {form{Name: new("a\x00")}, "name", "a character that we can't save"},
-		"invalid UTF-8":       {form{Tags: []string{"\xff"}}, "tags", "a character that we can't save"},
+		"NUL character":       {form{Name: new("a\x00")}, "name", "a character that we can’t save"},
+		"invalid UTF-8":       {form{Tags: []string{"\xff"}}, "tags", "a character that we can’t save"},
 		"short password":      {form{Password: new("1234567")}, "password", "Use at least 8 characters."},
 		"74-byte password":    {form{Password: new(strings.Repeat("é", 37))}, "password", "Accents and emoji count as more than one."},
 		"empty phone":         {form{Phone: new("")}, "phone", "This is required."},
