@@ -114,7 +114,7 @@ test('a deactivated staff member is signed out of their open app', async ({ open
   await openMenuItem(page, /^Staff accounts/);
 
   await page.getByRole('button', { name: login.email }).click();
-  await pressButton(page, 'Deactivate');
+  await pressButton(page, /^Deactivate/);
   await pressButton(page, 'Yes, deactivate');
 
   await expect(staffPage.getByRole('button', { name: 'Get my free address' })).toBeVisible();
