@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { UIManager } from 'react-native';
 import { apiMock, getRequestBodies } from '../../../testing/apiMock';
 import { buildBranch } from '../../../testing/builders/branch';
 import { buildPage } from '../../../testing/builders/page';
@@ -34,6 +35,8 @@ test('deactivates a branch with its replacement', async () => {
 });
 
 test('shows a missing replacement beside its field', async () => {
+  // Focusing Android's picker reads its native view config, which the Jest preset omits.
+  UIManager.getViewManagerConfig.mockReturnValue({});
   const message = 'Choose an open branch.';
   apiMock
     .onPut(BRANCH_PATH)
