@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { generateEmail, signIn } from './support/accounts';
+import { openProfileRow } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { waitForMail } from './support/mail';
-
-async function openProfileRow(page, name) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name }).click();
-}
 
 async function saveEmail(page, email, currentPassword) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);

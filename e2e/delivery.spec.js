@@ -1,3 +1,4 @@
+import { openProfileRow, pressButton } from './support/controls';
 import {
   bookDelivery,
   createAddress,
@@ -9,13 +10,6 @@ import { chooseFile } from './support/device';
 import { buildPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createReadyPackage } from './support/packages';
-
-const pressButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
-
-async function openProfileRow(page, name) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name }).click();
-}
 
 async function openUpcomingDelivery(page) {
   await openProfileRow(page, 'My deliveries');

@@ -27,15 +27,14 @@ export function createApiClient({ token, apiUrl = serverUrls.api } = {}) {
       sendRequest('GET', query ? `${path}?${new URLSearchParams(query)}` : path),
     post: (path, body) => sendJson('POST', path, body),
     put: (path, body) => sendJson('PUT', path, body),
-    patch: (path, body) => sendJson('PATCH', path, body),
     delete: (path) => sendRequest('DELETE', path),
 
     /** Sends a multipart form. `file` is the result of `buildPdf` or `buildPhoto`. */
-    upload(path, { file, ...fields }, method = 'POST') {
+    upload(path, { file, ...fields }) {
       const body = new FormData();
       for (const [name, value] of Object.entries(fields)) body.append(name, value);
       body.append('file', new Blob([file.buffer], { type: file.mimeType }), file.name);
-      return sendRequest(method, path, { body });
+      return sendRequest('POST', path, { body });
     },
   };
 }

@@ -9,3 +9,8 @@ export async function fillFields(page, textByLabel) {
     await page.getByRole('textbox', { name, exact: true }).fill(text);
   }
 }
+
+export async function openProfileRow(page, name) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name }).click();
+}

@@ -28,22 +28,9 @@ export async function chooseDate(page, date) {
   await page.getByRole('button', { name: 'Done' }).click();
 }
 
-/**
- * @param {'camera' | 'push'} name
- * @param {Permission} permission `blocked` is denied with `canAskAgain` false.
- */
-export function setPermission(page, name, permission) {
-  const setting = [`${name}Permission`, permission];
-  return page.evaluate((entry) => window.preview.writeSetting(...entry), setting);
-}
-
 /** Returns the pushes that the server has sent to this page's token. Use it in `expect.poll`. */
 export function readPushes(page) {
   return page.evaluate(() => window.preview.readSetting('sentPushes') ?? []);
-}
-
-export function receivePush(page, push) {
-  return emitEvent(page, 'pushReceive', push);
 }
 
 /** Taps the notification of `push` while the app is running. */

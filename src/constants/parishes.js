@@ -1,4 +1,4 @@
-export const PARISHES = [
+const PARISHES = [
   'Kingston',
   'St. Andrew',
   'St. Thomas',

@@ -8,7 +8,7 @@ import {
   listDeliveries,
   uploadDeliveryPhoto,
 } from '../services/deliveries';
-import { usePagedQuery } from './usePagedQuery';
+import { flattenPages, usePagedQuery } from './usePagedQuery';
 import { useUploadMutation } from './useUploadMutation';
 
 const LISTS_KEY = ['deliveries', 'list'];
@@ -76,8 +76,7 @@ export function useDelivery(deliveryRequestId) {
     initialData: () =>
       queryClient
         .getQueriesData({ queryKey: LISTS_KEY })
-        .flatMap(([, list]) => list?.pages ?? [])
-        .flatMap((page) => page.items)
+        .flatMap(([, list]) => flattenPages(list))
         .find(({ id }) => id === deliveryRequestId),
     initialDataUpdatedAt: 0,
     meta: { resources: ['deliveryRequest', 'package', 'user'], isPersisted: true },

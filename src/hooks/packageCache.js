@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { flattenPages } from './usePagedQuery';
 
 /** @import { InfiniteData, QueryClient } from '@tanstack/react-query' */
 /** @import { Package, PackageList } from '../services/schema' */
@@ -9,9 +10,6 @@ export const PACKAGE_LIST_KEY = ['packages', 'list'];
 export const PACKAGE_RESOURCES = ['package', 'deliveryRequest', 'user'];
 
 export const getPackageKey = (packageId) => ['packages', 'detail', packageId];
-
-/** @type {(data?: InfiniteData<PackageList>) => Package[]} */
-export const flattenPages = (data) => data?.pages.flatMap((page) => page.items) ?? [];
 
 /**
  * Returns the most recently fetched copy of a package among the cached lists.

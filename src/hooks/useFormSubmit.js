@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { get } from 'react-hook-form';
 import { getErrorMessage } from '../services/apiError';
 import { showErrorToast } from '../utils/toast';
+import { isFieldMounted } from './useFormField';
 
 /**
  * Validates `form` and sends its values through `mutation`. The server's field messages appear
@@ -51,8 +51,7 @@ function showError(form, error) {
   const names = [...new Set([...Object.keys(values), ...Object.keys(messages)])].filter(
     (name) => name in messages,
   );
-  // The form also holds values whose field is not rendered, and has no public test for that.
-  const isRendered = (name) => get(form.control._fields, name)?._f?.mount;
+  const isRendered = (name) => isFieldMounted(form.control, name);
 
   names.filter(isRendered).forEach((name, index) => {
     form.setError(name, { type: 'server', message: messages[name] }, { shouldFocus: index === 0 });

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { ApiError } from '../services/apiError';
 import { renderQueryHook } from '../testing/renderQueryHook';
 import { showErrorToast } from '../utils/toast';
+import { useFormField } from './useFormField';
 import { useFormSubmit } from './useFormSubmit';
 
 jest.mock('../utils/toast');
@@ -14,8 +15,8 @@ function renderForm(mutationFn, options) {
   return renderQueryHook(() => {
     const form = useForm({ defaultValues: values });
     return {
-      email: useController({ control: form.control, name: 'email' }),
-      phone: useController({ control: form.control, name: 'phone' }),
+      email: useFormField({ control: form.control, name: 'email' }),
+      phone: useFormField({ control: form.control, name: 'phone' }),
       control: form.control,
       errors: form.formState.errors,
       submit: useFormSubmit(form, useMutation({ mutationFn }), options),
@@ -102,7 +103,7 @@ test("calls the handler of an error's code instead of showing a toast", async ()
 
 test('shows a toast for a field that is no longer rendered', async () => {
   const form = renderForm(rejectWith({ fields: { companyName: 'Too long.' } }));
-  renderHook(() => useController({ control: form.current.control, name: 'companyName' })).unmount();
+  renderHook(() => useFormField({ control: form.current.control, name: 'companyName' })).unmount();
 
   await act(form.current.submit);
 

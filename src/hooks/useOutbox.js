@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { getErrorMessage } from '../services/apiError';
 import { sendMessage } from '../services/support';
 import { getMessagesKey, useMessages } from './support';
+import { flattenPages } from './usePagedQuery';
 
 /** @import { OutgoingMessage } from '../services/support' */
 
@@ -22,14 +23,14 @@ function addToFirstPage({ pages: [firstPage, ...otherPages], pageParams }, messa
 // A request that timed out may still have been stored by the server.
 function useOutboxPruning(threadId) {
   const queryClient = useQueryClient();
-  const pages = useMessages(threadId).data?.pages;
+  const { data } = useMessages(threadId);
 
   useEffect(() => {
-    const storedIds = new Set(pages?.flatMap((page) => page.items.map(({ clientId }) => clientId)));
+    const storedIds = new Set(flattenPages(data).map(({ clientId }) => clientId));
     queryClient.setQueryData(getOutboxKey(threadId), (outbox) =>
       outbox?.filter(({ clientId }) => !storedIds.has(clientId)),
     );
-  }, [pages, queryClient, threadId]);
+  }, [data, queryClient, threadId]);
 }
 
 /**

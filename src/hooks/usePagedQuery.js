@@ -13,3 +13,8 @@ export function usePagedQuery({ fetchPage, ...options }) {
     getNextPageParam: (lastPage) => lastPage.nextCursor,
   });
 }
+
+/** Returns the items of every loaded page. `data` is undefined until the first has loaded. */
+export function flattenPages(data) {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

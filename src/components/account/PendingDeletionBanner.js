@@ -1,7 +1,7 @@
 import { useSession } from '../../context/SessionContext';
 import { useCancelDeletion } from '../../hooks/account';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatDate } from '../../utils/format';
+import { formatDate } from '../../utils/formatDate';
 import { Button } from '../base/Button';
 import { NoticeCard } from './NoticeCard';
 

@@ -1,4 +1,5 @@
-import { formatDateTime, joinDetails } from '../../utils/format';
+import { joinDetails } from '../../utils/format';
+import { formatDateTime } from '../../utils/formatDate';
 import { Banner } from '../base/Banner';
 
 /** How a delivery ended. It renders nothing for one that is still active. */

@@ -1,4 +1,5 @@
-import { formatCount, formatDateTime } from '../../utils/format';
+import { formatCount } from '../../utils/format';
+import { formatDateTime } from '../../utils/formatDate';
 import { Card } from '../base/Card';
 import { DetailRow } from '../base/DetailRow';
 import { Section } from '../layout/Section';

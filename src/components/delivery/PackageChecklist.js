@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { useFormField } from '../../hooks/useFormField';
 import { formatCount, formatNumber, formatParcelTitle } from '../../utils/format';
 import { Button } from '../base/Button';
 import { Icon } from '../base/Icon';
@@ -22,7 +23,7 @@ const PREVIEW_ROW_COUNT = 3;
  * @param {(parcel: object) => string} props.formatSubtitle
  */
 export function PackageChecklist({ control, packages, formatSubtitle }) {
-  const { field, fieldState } = useController({ control, name: 'packageIds' });
+  const { field, fieldState } = useFormField({ control, name: 'packageIds' });
   const selectedIds = useSelectedPackageIds(control, packages);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isAllSelected = selectedIds.length === packages.length;

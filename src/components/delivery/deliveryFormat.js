@@ -1,5 +1,6 @@
 import { SLOT_WINDOWS } from '../../constants/deliveryStatus';
-import { formatCount, formatDate, formatJmd, joinDetails } from '../../utils/format';
+import { formatCount, formatJmd, joinDetails } from '../../utils/format';
+import { formatDate } from '../../utils/formatDate';
 
 const COORDINATE_DECIMALS = 5;
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createStyles } from '../../styles/createStyles';
-import { formatRecency } from '../../utils/format';
+import { formatRecency } from '../../utils/formatDate';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { flattenPages } from '../../hooks/usePagedQuery';
 import { spacing } from '../../styles/theme';
 import { NextPageStatus } from './NextPageStatus';
 import { PullToRefresh } from './PullToRefresh';
@@ -37,7 +38,7 @@ export function PagedList({
 }) {
   const { height } = useWindowDimensions();
   const rows = useMemo(() => {
-    const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+    const items = flattenPages(query.data);
     return buildRows ? buildRows(items) : items;
   }, [query.data, buildRows]);
 

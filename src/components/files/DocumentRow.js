@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatFileSize, formatRecency, joinDetails } from '../../utils/format';
+import { formatFileSize, joinDetails } from '../../utils/format';
+import { formatRecency } from '../../utils/formatDate';
 import { ListRow } from '../base/ListRow';
 import { getFileDisplay } from './fileTypes';
 

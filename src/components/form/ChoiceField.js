@@ -1,5 +1,5 @@
-import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { useFormField } from '../../hooks/useFormField';
 import { Row } from '../layout/Row';
 import { ChoiceCard } from './ChoiceCard';
 import { Field } from './Field';
@@ -9,7 +9,7 @@ import { Field } from './Field';
  * @param {import('./Field').FieldProps & { options: import('../overlay/OptionSheet').Option[], stacked?: boolean }} props
  */
 export function ChoiceField({ control, name, rules, label, hint, options, stacked = false }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const { field, fieldState } = useFormField({ control, name, rules });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Row role="radiogroup" aria-label={label} wrap gap="sm" align="stretch">

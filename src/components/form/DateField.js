@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
-import { formatDateWithYear } from '../../utils/format';
+import { useFormField } from '../../hooks/useFormField';
+import { formatDateWithYear } from '../../utils/formatDate';
 import { Touchable } from '../base/Touchable';
 import { Field } from './Field';
 import { PickerFrame } from './PickerFrame';
@@ -16,7 +16,7 @@ export function DateField({ control, name, rules, label, hint, minimumDate, maxi
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name, rules });
+  } = useFormField({ control, name, rules });
   const [isOpen, setIsOpen] = useState(false);
   const text = value && formatDateWithYear(value);
 

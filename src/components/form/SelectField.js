@@ -1,5 +1,5 @@
-import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
+import { useFormField } from '../../hooks/useFormField';
 import { DialogSelect } from './DialogSelect';
 import { Field } from './Field';
 import { WheelSelect } from './WheelSelect';
@@ -23,7 +23,7 @@ export function SelectField({
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name, rules });
+  } = useFormField({ control, name, rules });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
       <Select

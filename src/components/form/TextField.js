@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useFormField } from '../../hooks/useFormField';
 import { spacing } from '../../styles/theme';
 import { Text } from '../base/Text';
 import { TextInput } from '../base/TextInput';
@@ -54,7 +54,7 @@ export function TextField({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name, rules });
+  } = useFormField({ control, name, rules });
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const error = hideError ? undefined : fieldState.error?.message;

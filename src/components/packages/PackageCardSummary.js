@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
-import { formatJmd, formatParcelSize, formatRecency, formatUsd } from '../../utils/format';
+import { formatJmd, formatParcelSize, formatUsd } from '../../utils/format';
+import { formatRecency } from '../../utils/formatDate';
 import { Pill } from '../base/Pill';
 import { Text } from '../base/Text';
 import { Row } from '../layout/Row';

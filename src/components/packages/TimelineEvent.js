@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { getParcelStatusDisplay } from '../../constants/packageStatus';
 import { createStyles } from '../../styles/createStyles';
 import { useTheme } from '../../styles/theme';
-import { formatDateTime, joinDetails } from '../../utils/format';
+import { joinDetails } from '../../utils/format';
+import { formatDateTime } from '../../utils/formatDate';
 import { Text } from '../base/Text';
 import { Row } from '../layout/Row';
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createStyles } from '../../styles/createStyles';
-import { formatTime, joinDetails } from '../../utils/format';
+import { joinDetails } from '../../utils/format';
+import { formatTime } from '../../utils/formatDate';
 import { Text } from '../base/Text';
 import { GroupLabel } from '../layout/GroupLabel';
 import { Row } from '../layout/Row';

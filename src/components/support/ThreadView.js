@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { useMessages, useThread } from '../../hooks/support';
 import { useOutbox } from '../../hooks/useOutbox';
+import { flattenPages } from '../../hooks/usePagedQuery';
 import { Screen } from '../layout/Screen';
 import { buildMessageRows } from './buildMessageRows';
 import { Composer } from './Composer';
@@ -25,7 +26,7 @@ export function ThreadView({ threadId, header, empty, packageId, onClearPackage 
   const listRef = useRef(null);
   useReadReceipt(messagesQuery.isSuccess ? thread : undefined, ownRole);
 
-  const storedMessages = messagesQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const storedMessages = flattenPages(messagesQuery.data);
   const rows = buildMessageRows({
     storedMessages,
     outboxMessages: outbox.messages,

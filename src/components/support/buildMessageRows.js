@@ -1,4 +1,4 @@
-import { formatDayHeading } from '../../utils/formatDayHeading';
+import { formatDayHeading } from '../../utils/formatDate';
 
 const getTime = ({ at }) => Date.parse(at);
 

@@ -1,5 +1,4 @@
-import { formatPhone } from '../../utils/format';
-import { formatTrn } from '../../utils/formatTrn';
+import { formatPhone, formatTrn } from '../../utils/format';
 
 /**
  * Returns the form's values, which are also a ProfileInput. Staff have only a name and an e-mail.

@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
@@ -10,6 +9,7 @@ import { getFileDisplay } from '../../components/files/fileTypes';
 import { LocalFileView } from '../../components/files/LocalFileView';
 import { useFileSources } from '../../components/files/useFileSources';
 import { Section } from '../../components/layout/Section';
+import { useFormField } from '../../hooks/useFormField';
 import { spacing } from '../../styles/theme';
 import { formatFileSize, joinDetails } from '../../utils/format';
 
@@ -21,7 +21,7 @@ export function InvoiceFileField({ form, title, disabled }) {
   const {
     field: { value: file, onChange },
     fieldState: { error },
-  } = useController({
+  } = useFormField({
     control: form.control,
     name: 'file',
     rules: { required: 'Add a photo or a PDF of the invoice.' },

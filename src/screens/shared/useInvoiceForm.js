@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useUploadInvoice } from '../../hooks/packageFiles';
@@ -35,9 +35,7 @@ export function useInvoiceForm(packageId) {
     onSuccess: () => {
       showSuccessToast('Invoice submitted', 'Our customs team will check it.');
       allowLeave();
-      // With `target`, this screen closes even when the file viewer is open above it.
-      const { key: target } = navigation.getState();
-      navigation.dispatch({ ...CommonActions.goBack(), target });
+      navigation.goBack();
     },
     errorHandlers: {
       unsupported_file_type: rejectFile,

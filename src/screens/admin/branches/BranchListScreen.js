@@ -8,7 +8,7 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { Stack } from '../../../components/layout/Stack';
 import { useAllBranches } from '../../../hooks/branches';
-import { formatHours } from '../../../utils/formatHours';
+import { formatHours } from '../../../utils/format';
 import { SummaryCard } from '../SummaryCard';
 
 const ACTIVE_STATUS = { label: 'Active', tone: 'success' };

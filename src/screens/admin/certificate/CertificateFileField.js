@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { Button } from '../../../components/base/Button';
 import { IconTile } from '../../../components/base/IconTile';
 import { ListRow } from '../../../components/base/ListRow';
@@ -7,6 +6,7 @@ import { Touchable } from '../../../components/base/Touchable';
 import { LocalFileView } from '../../../components/files/LocalFileView';
 import { Field } from '../../../components/form/Field';
 import { usePlatform } from '../../../context/PlatformContext';
+import { useFormField } from '../../../hooks/useFormField';
 import { getFileError } from '../../../services/upload';
 import { createStyles } from '../../../styles/createStyles';
 import { formatFileSize } from '../../../utils/format';
@@ -21,7 +21,7 @@ export function CertificateFileField({ form, disabled }) {
   const {
     field: { value: file, onChange },
     fieldState: { error },
-  } = useController({
+  } = useFormField({
     control: form.control,
     name: 'file',
     rules: { required: 'Choose the certificate’s PDF.' },

@@ -6,7 +6,7 @@ import { UploadProgress } from '../../../components/files/UploadProgress';
 import { DateField } from '../../../components/form/DateField';
 import { Section } from '../../../components/layout/Section';
 import { useCertificate, useUploadCertificate } from '../../../hooks/certificate';
-import { formatDateWithYear } from '../../../utils/format';
+import { formatDateWithYear } from '../../../utils/formatDate';
 import { showSuccessToast } from '../../../utils/toast';
 import { EditorScreen } from '../EditorScreen';
 import { CertificateFileField } from './CertificateFileField';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { NoticeCard } from '../../../components/account/NoticeCard';
 import { IconTile } from '../../../components/base/IconTile';
 import { PDF_MIME_TYPE } from '../../../components/files/fileTypes';
-import { formatDateWithYear } from '../../../utils/format';
+import { formatDateWithYear } from '../../../utils/formatDate';
 import { SummaryCard } from '../SummaryCard';
 
 /** @param {{ certificate: import('../../../services/schema').Certificate | null }} props */

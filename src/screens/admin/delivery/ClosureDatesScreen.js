@@ -17,7 +17,7 @@ import { useClosureDates, useSaveClosureDate } from '../../../hooks/deliverySett
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { formatDate } from '../../../utils/format';
+import { formatDate } from '../../../utils/formatDate';
 import { showSuccessToast } from '../../../utils/toast';
 import { ClosureRow } from './ClosureRow';
 

@@ -6,7 +6,8 @@ import { useConfirm } from '../../../components/overlay/ConfirmProvider';
 import { useDeleteClosureDate } from '../../../hooks/deliverySettings';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../services/apiError';
-import { formatDate, formatDateWithYear, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatDate, formatDateWithYear } from '../../../utils/formatDate';
 import { showErrorToast, showSuccessToast } from '../../../utils/toast';
 
 export function ClosureRow({ closure }) {

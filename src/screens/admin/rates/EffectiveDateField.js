@@ -3,11 +3,12 @@ import { Banner } from '../../../components/base/Banner';
 import { Card } from '../../../components/base/Card';
 import { DateField } from '../../../components/form/DateField';
 import { useRateHistory } from '../../../hooks/rates';
+import { flattenPages } from '../../../hooks/usePagedQuery';
 
 /** The `effectiveFrom` field, with a warning when saving would replace a card. */
 export function EffectiveDateField({ control }) {
   const [mode, date] = useWatch({ control, name: ['mode', 'effectiveFrom'] });
-  const cards = useRateHistory(mode).data?.pages.flatMap((page) => page.items) ?? [];
+  const cards = flattenPages(useRateHistory(mode).data);
 
   return (
     <Card>

@@ -7,13 +7,8 @@ import { Section } from '../../../components/layout/Section';
 import { EstimateCard } from '../../../components/pricing/EstimateCard';
 import { SERVICES } from '../../../constants/services';
 import { useSaveRateCard } from '../../../hooks/rates';
-import {
-  formatDateWithYear,
-  formatJmd,
-  formatUsd,
-  formatVolume,
-  formatWeight,
-} from '../../../utils/format';
+import { formatJmd, formatUsd, formatVolume, formatWeight } from '../../../utils/format';
+import { formatDateWithYear } from '../../../utils/formatDate';
 import { showSuccessToast } from '../../../utils/toast';
 import { EditorScreen } from '../EditorScreen';
 import { AmountFields } from './AmountFields';

@@ -4,7 +4,8 @@ import { IconTile } from '../../../components/base/IconTile';
 import { Stat } from '../../../components/base/Stat';
 import { Row } from '../../../components/layout/Row';
 import { SERVICES } from '../../../constants/services';
-import { formatDateWithYear, formatNumber } from '../../../utils/format';
+import { formatNumber } from '../../../utils/format';
+import { formatDateWithYear } from '../../../utils/formatDate';
 import { SummaryCard } from '../SummaryCard';
 import { listRateFields } from './rateFields';
 

@@ -9,7 +9,8 @@ import { useUpdateStaffAccess } from '../../../hooks/staffAccounts';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../services/apiError';
 import { useBreakpoints } from '../../../styles/useBreakpoints';
-import { formatDateWithYear, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatDateWithYear } from '../../../utils/formatDate';
 import { showErrorToast, showSuccessToast } from '../../../utils/toast';
 import { listAccessChanges } from './accessChanges';
 

@@ -9,7 +9,7 @@ import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { createStyles } from '../../../styles/createStyles';
 import { useTheme } from '../../../styles/theme';
-import { formatHours } from '../../../utils/formatHours';
+import { formatHours } from '../../../utils/format';
 
 /**
  * @param {object} props Other props go to the Card.

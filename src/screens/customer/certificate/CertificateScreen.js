@@ -11,7 +11,7 @@ import { Header } from '../../../components/layout/Header';
 import { HeaderButton } from '../../../components/layout/HeaderButton';
 import { Screen } from '../../../components/layout/Screen';
 import { useCertificate } from '../../../hooks/certificate';
-import { formatDateWithYear } from '../../../utils/format';
+import { formatDateWithYear } from '../../../utils/formatDate';
 import { CertificateSteps } from './CertificateSteps';
 
 const PREVIEW_HEIGHT = 300;

@@ -5,7 +5,7 @@ import { DetailRow } from '../../../components/base/DetailRow';
 import { Text } from '../../../components/base/Text';
 import { formatFee } from '../../../components/delivery/deliveryFormat';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { formatDate } from '../../../utils/format';
+import { formatDate } from '../../../utils/formatDate';
 
 function getDisabledReason({ isOnline, packageCount, address, feeJmd, cancelDeadline }) {
   if (!isOnline) return 'Connect to book a delivery.';

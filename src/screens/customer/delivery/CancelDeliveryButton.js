@@ -4,7 +4,7 @@ import { useConfirm } from '../../../components/overlay/ConfirmProvider';
 import { useDeliveryAction } from '../../../hooks/deliveries';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../services/apiError';
-import { formatDate } from '../../../utils/format';
+import { formatDate } from '../../../utils/formatDate';
 import { showErrorToast, showSuccessToast } from '../../../utils/toast';
 
 export function CancelDeliveryButton({ delivery }) {

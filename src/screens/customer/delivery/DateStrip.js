@@ -6,7 +6,7 @@ import { Text } from '../../../components/base/Text';
 import { Touchable } from '../../../components/base/Touchable';
 import { createStyles } from '../../../styles/createStyles';
 import { spacing } from '../../../styles/theme';
-import { formatLongDate } from '../../../utils/format';
+import { formatLongDate } from '../../../utils/formatDate';
 
 const DAY_WIDTH = 58;
 const MAX_FONT_SCALE = 1.5;

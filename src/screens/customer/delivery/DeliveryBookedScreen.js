@@ -9,7 +9,8 @@ import { SuccessSummary } from '../../../components/delivery/SuccessSummary';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { SLOT_WINDOWS } from '../../../constants/deliveryStatus';
-import { formatCount, formatDate, formatLongDate, formatParcelTitle } from '../../../utils/format';
+import { formatCount, formatParcelTitle } from '../../../utils/format';
+import { formatDate, formatLongDate } from '../../../utils/formatDate';
 
 /** Params: `delivery`, the response to the booking. */
 export function DeliveryBookedScreen({ navigation, route }) {

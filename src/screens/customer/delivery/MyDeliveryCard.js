@@ -16,7 +16,8 @@ import { listDeliverySteps } from '../../../components/delivery/deliverySteps';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { DELIVERY_STATUSES } from '../../../constants/deliveryStatus';
-import { formatDate, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatDate } from '../../../utils/formatDate';
 
 function getNote({ status, recipientName, reason, allowedActions, cancelDeadline }) {
   if (allowedActions.includes('cancel'))

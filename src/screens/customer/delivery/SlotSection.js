@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { Banner } from '../../../components/base/Banner';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { Field } from '../../../components/form/Field';
 import { Section } from '../../../components/layout/Section';
 import { SLOT_WINDOW_OPTIONS } from '../../../constants/deliveryStatus';
 import { usePlatform } from '../../../context/PlatformContext';
-import { formatDate } from '../../../utils/format';
+import { useFormField } from '../../../hooks/useFormField';
+import { formatDate } from '../../../utils/formatDate';
 import { DateStrip } from './DateStrip';
 
 const WEEKEND_DAYS = [0, 6];
@@ -22,7 +22,7 @@ function describeUnavailableDate(date) {
 /** The `slotDate` and `slotWindow` fields. */
 export function SlotSection({ form, bookableDates }) {
   const { DatePicker } = usePlatform();
-  const { field, fieldState } = useController({ control: form.control, name: 'slotDate' });
+  const { field, fieldState } = useFormField({ control: form.control, name: 'slotDate' });
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
   // The system calendars take a range, and cannot disable the days within it.

@@ -4,7 +4,8 @@ import { ListRow } from '../../../components/base/ListRow';
 import { Section } from '../../../components/layout/Section';
 import { getStatusDisplay } from '../../../constants/packageStatus';
 import { MODES } from '../../../constants/services';
-import { formatRecency, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatRecency } from '../../../utils/formatDate';
 
 function EventRow({ event }) {
   const navigation = useNavigation();

@@ -9,7 +9,8 @@ import { getStatusDisplay } from '../../../constants/packageStatus';
 import { useMarkNotificationsRead } from '../../../hooks/notifications';
 import { openNotification } from '../../../navigation/openNotification';
 import { createStyles } from '../../../styles/createStyles';
-import { formatTime, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatTime } from '../../../utils/formatDate';
 
 const KIND_DISPLAYS = {
   status: { icon: 'cube-outline', tone: 'info' },

@@ -7,7 +7,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useHome } from '../../../hooks/home';
 import { useNotifications } from '../../../hooks/notifications';
 import { formatNumber } from '../../../utils/format';
-import { formatDayHeading } from '../../../utils/formatDayHeading';
+import { formatDayHeading } from '../../../utils/formatDate';
 import { MarkAllReadButton } from './MarkAllReadButton';
 import { NotificationCard } from './NotificationCard';
 

@@ -21,6 +21,8 @@ async function calculateEstimate(textByLabel) {
 }
 
 beforeEach(() => {
+  // A real debounce timer can fire between two steps, outside `act`.
+  jest.useFakeTimers();
   mockEstimate().reply(200, buildEstimate());
 });
 

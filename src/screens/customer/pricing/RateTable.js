@@ -6,7 +6,8 @@ import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { SERVICES } from '../../../constants/services';
 import { spacing } from '../../../styles/theme';
-import { formatDateWithYear, formatJmd, formatNumber } from '../../../utils/format';
+import { formatJmd, formatNumber } from '../../../utils/format';
+import { formatDateWithYear } from '../../../utils/formatDate';
 
 const LABEL_WIDTH = 96;
 const COLUMN_WIDTH = 76;

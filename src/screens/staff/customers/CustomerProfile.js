@@ -8,8 +8,8 @@ import { Row } from '../../../components/layout/Row';
 import { useBranches } from '../../../hooks/branches';
 import { callPhone, composeEmail } from '../../../utils/contactLinks';
 import { copyText } from '../../../utils/copyText';
-import { formatDate, formatDateWithYear, formatPhone } from '../../../utils/format';
-import { formatTrn } from '../../../utils/formatTrn';
+import { formatPhone, formatTrn } from '../../../utils/format';
+import { formatDate, formatDateWithYear } from '../../../utils/formatDate';
 
 /** @param {{ customer: import('../../../services/schema').User }} props */
 export function CustomerProfile({ customer }) {

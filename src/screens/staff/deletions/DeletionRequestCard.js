@@ -10,7 +10,8 @@ import { Stat } from '../../../components/base/Stat';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { spacing } from '../../../styles/theme';
-import { formatCount, formatDate, joinDetails } from '../../../utils/format';
+import { formatCount, joinDetails } from '../../../utils/format';
+import { formatDate } from '../../../utils/formatDate';
 import { CompleteDeletionButton } from './CompleteDeletionButton';
 
 /** @param {{ request: import('../../../services/schema').DeletionRequest }} props */

@@ -6,7 +6,8 @@ import { formatPackagesAndFee, formatStreet } from '../../../components/delivery
 import { DeliveryStatusPill } from '../../../components/delivery/DeliveryStatusPill';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
-import { formatTime, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatTime } from '../../../utils/formatDate';
 
 /** Who a delivery is for, where it goes and what it carries. */
 export function DeliverySummary({ delivery }) {

@@ -1,5 +1,6 @@
 import { SLOT_WINDOWS } from '../../../constants/deliveryStatus';
-import { formatDate, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatDate } from '../../../utils/formatDate';
 
 function formatGroupTitle({ slotDate, slotWindow, address }, view) {
   return joinDetails(

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ListCard } from '../../../components/base/ListCard';
 import { formatOwner } from '../../../components/customers/formatOwner';
 import { ParcelRow } from '../../../components/delivery/ParcelRow';
-import { formatElapsed, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatElapsed } from '../../../utils/formatDate';
 
 /**
  * What the reviewer checks an invoice against. It opens the package.

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useInvoicesToReview } from '../../../hooks/invoiceReviews';
-import { flattenPages } from '../../../hooks/packageCache';
+import { flattenPages } from '../../../hooks/usePagedQuery';
 
 /**
  * Steps through the submitted invoices, oldest first. `parcel` is a snapshot that only the

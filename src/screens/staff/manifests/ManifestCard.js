@@ -4,13 +4,8 @@ import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { ServiceIconTile } from '../../../components/packages/ServiceIconTile';
 import { StatusProgress } from '../../../components/packages/StatusProgress';
-import {
-  formatCount,
-  formatDate,
-  formatVolume,
-  formatWeight,
-  joinDetails,
-} from '../../../utils/format';
+import { formatCount, formatVolume, formatWeight, joinDetails } from '../../../utils/format';
+import { formatDate } from '../../../utils/formatDate';
 import { ManifestStatusPill } from './ManifestStatusPill';
 
 function formatManifestDetail(manifest) {

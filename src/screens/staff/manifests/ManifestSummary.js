@@ -7,13 +7,8 @@ import { Row } from '../../../components/layout/Row';
 import { ServiceIconTile } from '../../../components/packages/ServiceIconTile';
 import { StatusProgress } from '../../../components/packages/StatusProgress';
 import { useBreakpoints } from '../../../styles/useBreakpoints';
-import {
-  formatCount,
-  formatDate,
-  formatUsd,
-  formatVolume,
-  formatWeight,
-} from '../../../utils/format';
+import { formatCount, formatUsd, formatVolume, formatWeight } from '../../../utils/format';
+import { formatDate } from '../../../utils/formatDate';
 import { ExportManifestButton } from './ExportManifestButton';
 import { ManifestStatusPill } from './ManifestStatusPill';
 

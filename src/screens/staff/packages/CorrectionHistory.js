@@ -4,7 +4,8 @@ import { ListRow } from '../../../components/base/ListRow';
 import { Section } from '../../../components/layout/Section';
 import { MODES, ORIGINS } from '../../../constants/services';
 import { useCorrections } from '../../../hooks/warehouse';
-import { formatDateTime, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatDateTime } from '../../../utils/formatDate';
 
 const formatInches = (value) => `${value} in`;
 

@@ -4,7 +4,8 @@ import { ListRow } from '../../../components/base/ListRow';
 import { CustomerRow } from '../../../components/customers/CustomerRow';
 import { DELIVERY_STATUSES } from '../../../constants/deliveryStatus';
 import { MODES } from '../../../constants/services';
-import { formatDate, formatRelativeDay, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatDate, formatRelativeDay } from '../../../utils/formatDate';
 
 /**
  * The customer, manifest and delivery of a package, each of which opens its own screen.

@@ -1,5 +1,5 @@
 import { Button } from '../../../components/base/Button';
-import { flattenPages } from '../../../hooks/packageCache';
+import { flattenPages } from '../../../hooks/usePagedQuery';
 
 /**
  * Selects every package that `query` has loaded. It renders nothing for an empty list.

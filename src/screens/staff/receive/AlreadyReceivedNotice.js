@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/base/Banner';
-import { formatDateTime, formatWeight, joinDetails } from '../../../utils/format';
+import { formatWeight, joinDetails } from '../../../utils/format';
+import { formatDateTime } from '../../../utils/formatDate';
 import { ActionNotice } from './ActionNotice';
 import { getAdditionalBoxId } from './useReceiptForm';
 

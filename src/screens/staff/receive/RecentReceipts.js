@@ -6,7 +6,8 @@ import { ListRow } from '../../../components/base/ListRow';
 import { Section } from '../../../components/layout/Section';
 import { usePackage } from '../../../hooks/packages';
 import { spacing } from '../../../styles/theme';
-import { formatRecency, formatWeight, joinDetails } from '../../../utils/format';
+import { formatWeight, joinDetails } from '../../../utils/format';
+import { formatRecency } from '../../../utils/formatDate';
 
 /**
  * @param {object} props

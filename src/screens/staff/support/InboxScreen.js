@@ -5,7 +5,8 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { useThreads } from '../../../hooks/support';
 import { useToday } from '../../../hooks/today';
-import { formatElapsed, formatNumber } from '../../../utils/format';
+import { formatNumber } from '../../../utils/format';
+import { formatElapsed } from '../../../utils/formatDate';
 import { ThreadCard } from './ThreadCard';
 
 const renderThread = ({ item }) => <ThreadCard thread={item} />;

@@ -6,7 +6,8 @@ import { Card } from '../../../components/base/Card';
 import { Text } from '../../../components/base/Text';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
-import { formatRecency, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
+import { formatRecency } from '../../../utils/formatDate';
 
 function formatPreview({ lastMessageText, lastMessageFromRole }) {
   const text = lastMessageText.replace(/\s+/g, ' ') || 'Sent a file';

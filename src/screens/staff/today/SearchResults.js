@@ -9,6 +9,7 @@ import { GroupLabel } from '../../../components/layout/GroupLabel';
 import { StaffPackageList } from '../../../components/packages/StaffPackageList';
 import { useCustomers } from '../../../hooks/customers';
 import { useStaffPackageList } from '../../../hooks/staffPackages';
+import { flattenPages } from '../../../hooks/usePagedQuery';
 
 const COLLAPSED_CUSTOMER_COUNT = 3;
 
@@ -19,7 +20,7 @@ const COLLAPSED_CUSTOMER_COUNT = 3;
 export function SearchResults({ searchText, onClear }) {
   const customersQuery = useCustomers(searchText);
   const listProps = useStaffPackageList({ q: searchText });
-  const customers = customersQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const customers = flattenPages(customersQuery.data);
   const hasPackages = listProps.query.data?.pages[0].items.length > 0;
 
   const noResults = (

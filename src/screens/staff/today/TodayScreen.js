@@ -13,7 +13,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useToday } from '../../../hooks/today';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { useBreakpoints } from '../../../styles/useBreakpoints';
-import { formatLongDate } from '../../../utils/format';
+import { formatLongDate } from '../../../utils/formatDate';
 import { SetupChecklist } from '../../admin/SetupChecklist';
 import { OpenManifestsSection } from '../manifests/OpenManifestsSection';
 import { FollowUps } from './FollowUps';

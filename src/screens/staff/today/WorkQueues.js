@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ShortcutGrid } from '../../../components/base/ShortcutGrid';
 import { ShortcutTile } from '../../../components/base/ShortcutTile';
-import { formatCount, formatElapsed } from '../../../utils/format';
+import { formatCount } from '../../../utils/format';
+import { formatElapsed } from '../../../utils/formatDate';
 
 const NOTHING_WAITING = 'Nothing waiting';
 

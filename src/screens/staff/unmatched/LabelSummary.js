@@ -3,7 +3,8 @@ import { Pill } from '../../../components/base/Pill';
 import { Text } from '../../../components/base/Text';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
-import { formatRecency, formatWeight, joinDetails } from '../../../utils/format';
+import { formatWeight, joinDetails } from '../../../utils/format';
+import { formatRecency } from '../../../utils/formatDate';
 import { PackagePhoto } from '../packages/PackagePhoto';
 
 const PHOTO_SIZE = 84;

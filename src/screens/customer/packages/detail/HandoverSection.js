@@ -3,9 +3,8 @@ import { ListCard } from '../../../../components/base/ListCard';
 import { ListRow } from '../../../../components/base/ListRow';
 import { Section } from '../../../../components/layout/Section';
 import { DELIVERY_STATUSES } from '../../../../constants/deliveryStatus';
-import { formatHours } from '../../../../utils/formatHours';
 import { isSentToAddress } from '../../../../utils/parcelDestination';
-import { joinDetails } from '../../../../utils/format';
+import { formatHours, joinDetails } from '../../../../utils/format';
 import { PACKAGE_ACTIONS } from './nextAction';
 import { formatDeliverySlot } from './notices';
 

@@ -1,10 +1,11 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Button } from '../../../../components/base/Button';
 import { Chip } from '../../../../components/base/Chip';
 import { Field } from '../../../../components/form/Field';
 import { TextField } from '../../../../components/form/TextField';
 import { Row } from '../../../../components/layout/Row';
 import { usePackageSummary } from '../../../../hooks/packages';
+import { useFormField } from '../../../../hooks/useFormField';
 import { appendTags, includesTag, validateTags } from './tags';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -20,7 +21,7 @@ function useSuggestedTags(tags, newTag) {
 /** Edits the `tags` and `newTag` values of `form`, and suggests the customer's other tags. */
 export function TagsField({ form }) {
   const { control } = form;
-  const { field, fieldState } = useController({ control, name: 'tags' });
+  const { field, fieldState } = useFormField({ control, name: 'tags' });
   const { value: tags, onChange: setTags } = field;
   const newTag = useWatch({ control, name: 'newTag' });
   const suggestedTags = useSuggestedTags(tags, newTag);

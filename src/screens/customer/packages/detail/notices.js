@@ -1,12 +1,7 @@
 import { SLOT_WINDOWS } from '../../../../constants/deliveryStatus';
 import { ORIGINS } from '../../../../constants/services';
-import {
-  formatDate,
-  formatDateTime,
-  formatRelativeDay,
-  joinDetails,
-} from '../../../../utils/format';
-import { formatHours } from '../../../../utils/formatHours';
+import { formatHours, joinDetails } from '../../../../utils/format';
+import { formatDate, formatDateTime, formatRelativeDay } from '../../../../utils/formatDate';
 
 /** `Tomorrow, afternoon` */
 export function formatDeliverySlot({ slotDate, slotWindow }) {
