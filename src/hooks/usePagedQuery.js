@@ -18,3 +18,10 @@ export function usePagedQuery({ fetchPage, ...options }) {
 export function flattenPages(data) {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
+
+/** Fetches the next page, unless that failed: the list's footer then offers a retry. */
+export function loadNextPage(query) {
+  if (query.hasNextPage && !query.isFetchNextPageError) {
+    query.fetchNextPage({ cancelRefetch: false });
+  }
+}

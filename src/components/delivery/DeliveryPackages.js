@@ -4,7 +4,7 @@ import { Card } from '../base/Card';
 import { DetailRow } from '../base/DetailRow';
 import { Section } from '../layout/Section';
 import { formatFee } from './deliveryFormat';
-import { ExpandableListCard } from './ExpandableListCard';
+import { ExpandableListCard } from '../base/ExpandableListCard';
 import { ParcelRow } from './ParcelRow';
 
 /**

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { formatParcelTitle, joinDetails } from '../../utils/format';
 import { SearchField } from '../base/SearchField';
 import { EmptyState } from '../feedback/EmptyState';
-import { ExpandableListCard } from './ExpandableListCard';
+import { ExpandableListCard } from '../base/ExpandableListCard';
 
 function matchesSearch(parcel, search) {
   const text = joinDetails(

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { flattenPages } from '../../hooks/usePagedQuery';
+import { flattenPages, loadNextPage } from '../../hooks/usePagedQuery';
 import { spacing } from '../../styles/theme';
 import { NextPageStatus } from './NextPageStatus';
 import { PullToRefresh } from './PullToRefresh';
@@ -42,11 +42,6 @@ export function PagedList({
     return buildRows ? buildRows(items) : items;
   }, [query.data, buildRows]);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchNextPageError)
-      query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <FlashList
       tabIndex={0}
@@ -66,7 +61,7 @@ export function PagedList({
         </View>
       }
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       {...listProps}
     />

@@ -1,4 +1,5 @@
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { loadNextPage } from '../../hooks/usePagedQuery';
 import { spacing } from '../../styles/theme';
 import { NextPageStatus } from '../feedback/NextPageStatus';
 import { QueryView } from '../feedback/QueryView';
@@ -9,12 +10,6 @@ const getRowKey = (row) => row.message.clientId;
 
 /** The result of `buildMessageRows`, anchored at the bottom. Scrolling up loads older pages. */
 export function MessageList({ ref, rows, query, outbox, empty }) {
-  function loadOlderMessages() {
-    if (query.hasNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
   if (rows.length === 0) {
     return (
       <ScrollView
@@ -40,7 +35,7 @@ export function MessageList({ ref, rows, query, outbox, empty }) {
       contentContainerStyle={styles.list}
       keyboardShouldPersistTaps="handled"
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadOlderMessages}
+      onEndReached={() => loadNextPage(query)}
     />
   );
 }

@@ -7,7 +7,7 @@ import { getNextKeyProps, useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { showSuccessToast } from '../../utils/toast';
-import { AuthIntro } from '../auth/AuthIntro';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { NewPasswordField } from '../auth/NewPasswordField';
 import { CurrentPasswordField } from './CurrentPasswordField';
 
@@ -36,9 +36,9 @@ export function ChangePasswordScreen({ navigation }) {
         />
       }
     >
-      <AuthIntro icon="key-outline" title="Set a new password">
+      <ScreenIntro icon="key-outline" title="Set a new password">
         You’ll stay signed in on this phone, and be signed out everywhere else.
-      </AuthIntro>
+      </ScreenIntro>
       <CurrentPasswordField control={form.control} {...getNextKeyProps(form, 'newPassword')} />
       <NewPasswordField
         control={form.control}

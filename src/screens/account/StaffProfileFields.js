@@ -1,14 +1,14 @@
 import { TextField } from '../../components/form/TextField';
 import { getNextKeyProps } from '../../hooks/useFormSubmit';
-import { AuthIntro } from '../auth/AuthIntro';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { EmailChangeFields } from './EmailChangeFields';
 
 export function StaffProfileFields({ form }) {
   return (
     <>
-      <AuthIntro icon="id-card-outline" title="Your staff account">
+      <ScreenIntro icon="id-card-outline" title="Your staff account">
         Customers see your name on your support replies.
-      </AuthIntro>
+      </ScreenIntro>
       <TextField
         control={form.control}
         name="fullName"

@@ -9,7 +9,7 @@ import { getNextKeyProps, useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { showSuccessToast } from '../../utils/toast';
-import { AuthIntro } from './AuthIntro';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { NewPasswordField } from './NewPasswordField';
 import { ResendCodeCard } from './ResendCodeCard';
 
@@ -47,9 +47,9 @@ export function NewPasswordScreen({ navigation, route }) {
         />
       }
     >
-      <AuthIntro icon="mail-unread-outline" title="Check your e-mail">
+      <ScreenIntro icon="mail-unread-outline" title="Check your e-mail">
         If <Text variant="bodyBold">{email}</Text> has an account, a code is on its way.
-      </AuthIntro>
+      </ScreenIntro>
       <TextField
         control={form.control}
         name="code"

@@ -5,7 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useRequestResetCode } from '../../hooks/auth';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { AuthIntro } from './AuthIntro';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { EmailField } from './EmailField';
 
 export function ResetPasswordScreen({ navigation, route }) {
@@ -28,9 +28,9 @@ export function ResetPasswordScreen({ navigation, route }) {
         />
       }
     >
-      <AuthIntro icon="key-outline" title="Forgot your password?">
+      <ScreenIntro icon="key-outline" title="Forgot your password?">
         Enter the e-mail you registered with, and we’ll send you a six-digit code.
-      </AuthIntro>
+      </ScreenIntro>
       <EmailField control={form.control} returnKeyType="send" onSubmitEditing={submitForm} />
     </Screen>
   );

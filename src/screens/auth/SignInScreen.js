@@ -9,7 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useSignIn } from '../../hooks/auth';
 import { getNextKeyProps, useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { AuthIntro } from './AuthIntro';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { EmailField } from './EmailField';
 
 export function SignInScreen({ navigation }) {
@@ -35,7 +35,7 @@ export function SignInScreen({ navigation }) {
         />
       }
     >
-      <AuthIntro title="Welcome back">Sign in to see where your packages are.</AuthIntro>
+      <ScreenIntro title="Welcome back">Sign in to see where your packages are.</ScreenIntro>
       <EmailField control={form.control} {...getNextKeyProps(form, 'password')} />
       <PasswordField
         control={form.control}

@@ -5,7 +5,7 @@ import { ListCard } from '../../../components/base/ListCard';
 import { ListRow } from '../../../components/base/ListRow';
 import { getAddressIconProps } from '../../../components/delivery/addressLabels';
 import { formatDeliveryAddress, formatFee } from '../../../components/delivery/deliveryFormat';
-import { SuccessSummary } from '../../../components/delivery/SuccessSummary';
+import { SuccessSummary } from '../../../components/feedback/SuccessSummary';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { SLOT_WINDOWS } from '../../../constants/deliveryStatus';

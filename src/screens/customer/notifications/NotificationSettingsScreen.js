@@ -4,16 +4,16 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { PushPermissionHint } from '../../../components/notifications/PushPermissionHint';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { AuthIntro } from '../../auth/AuthIntro';
+import { ScreenIntro } from '../../../components/layout/ScreenIntro';
 import { PushSettingRow } from './PushSettingRow';
 
 export function NotificationSettingsScreen() {
   const isOnline = useIsOnline();
   return (
     <Screen header={<Header back title="Notification settings" />}>
-      <AuthIntro icon="notifications-outline" title="Stay in the know">
+      <ScreenIntro icon="notifications-outline" title="Stay in the know">
         Choose what we announce on your phone.
-      </AuthIntro>
+      </ScreenIntro>
       <PushPermissionHint />
       <ListCard>
         <PushSettingRow

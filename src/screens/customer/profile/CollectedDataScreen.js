@@ -3,7 +3,7 @@ import { ListCard } from '../../../components/base/ListCard';
 import { ListRow } from '../../../components/base/ListRow';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
-import { AuthIntro } from '../../auth/AuthIntro';
+import { ScreenIntro } from '../../../components/layout/ScreenIntro';
 
 const DATA_CATEGORIES = [
   {
@@ -50,9 +50,9 @@ const DATA_CATEGORIES = [
 export function CollectedDataScreen({ navigation }) {
   return (
     <Screen header={<Header back title="Your data" />}>
-      <AuthIntro icon="shield-checkmark-outline" title="What we collect and why">
+      <ScreenIntro icon="shield-checkmark-outline" title="What we collect and why">
         Only what it takes to bring your packages home.
-      </AuthIntro>
+      </ScreenIntro>
       {DATA_CATEGORIES.map((category) => (
         <NoticeCard key={category.title} {...category} />
       ))}

@@ -5,7 +5,7 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { spacing } from '../../../styles/theme';
 import { formatCount } from '../../../utils/format';
-import { AuthIntro } from '../../auth/AuthIntro';
+import { ScreenIntro } from '../../../components/layout/ScreenIntro';
 import { BlockingPackageCard } from './BlockingPackageCard';
 
 const getParcelId = (parcel) => parcel.id;
@@ -32,13 +32,13 @@ export function DeletionBlockedScreen({ navigation, route }) {
         renderItem={renderParcel}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <AuthIntro
+          <ScreenIntro
             icon="cube-outline"
             title={`${formatCount(parcels.length, 'package')} still with us`}
           >
             We can’t delete your account yet. Ask again once everything below is delivered or
             collected.
-          </AuthIntro>
+          </ScreenIntro>
         }
       />
     </Screen>

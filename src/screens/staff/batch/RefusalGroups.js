@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../../components/base/Banner';
 import { ListRow } from '../../../components/base/ListRow';
-import { ExpandableListCard } from '../../../components/delivery/ExpandableListCard';
+import { ExpandableListCard } from '../../../components/base/ExpandableListCard';
 import { Stack } from '../../../components/layout/Stack';
 import { formatCount } from '../../../utils/format';
 

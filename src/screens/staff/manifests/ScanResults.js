@@ -1,6 +1,6 @@
 import { ListRow } from '../../../components/base/ListRow';
 import { Pill } from '../../../components/base/Pill';
-import { ExpandableListCard } from '../../../components/delivery/ExpandableListCard';
+import { ExpandableListCard } from '../../../components/base/ExpandableListCard';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { GroupLabel } from '../../../components/layout/GroupLabel';
 import { Row } from '../../../components/layout/Row';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Button } from '../base/Button';
-import { ListCard } from '../base/ListCard';
+import { Button } from './Button';
+import { ListCard } from './ListCard';
 
 const INITIAL_ROW_COUNT = 10;
 const ROW_COUNT_STEP = 50;

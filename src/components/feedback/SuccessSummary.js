@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
 import { useBreakpoints } from '../../styles/useBreakpoints';
 import { Text } from '../base/Text';
-import { SuccessMark } from '../feedback/SuccessMark';
+import { SuccessMark } from './SuccessMark';
 import { Stack } from '../layout/Stack';
 
 /** The top of a confirmation: a SuccessMark with a haptic, a title and a message. */

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { IconTile } from '../../components/base/IconTile';
-import { Text } from '../../components/base/Text';
-import { Illustration } from '../../components/feedback/Illustration';
-import { Stack } from '../../components/layout/Stack';
+import { IconTile } from '../base/IconTile';
+import { Text } from '../base/Text';
+import { Illustration } from '../feedback/Illustration';
+import { Stack } from './Stack';
 import { spacing } from '../../styles/theme';
 import { useBreakpoints } from '../../styles/useBreakpoints';
 
@@ -10,7 +10,7 @@ import { useBreakpoints } from '../../styles/useBreakpoints';
  * A picture, a title and a sentence above a form. The picture is `icon`, or else a package.
  * @param {{ icon?: string, title: string, children: React.ReactNode }} props
  */
-export function AuthIntro({ icon, title, children }) {
+export function ScreenIntro({ icon, title, children }) {
   // In a short window the picture would push the fields out of view.
   const { isShort } = useBreakpoints();
   const picture = icon ? <IconTile icon={icon} size={72} /> : <Illustration name="box" />;
