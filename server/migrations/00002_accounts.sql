@@ -43,7 +43,6 @@ CREATE TABLE sessions (
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_user ON sessions (user_id);
--- Partial, so that moving a token is not a key update, which would block and deadlock the outbox.
 CREATE UNIQUE INDEX sessions_push_token_key ON sessions (push_token) WHERE push_token IS NOT NULL;
 
 -- One row per user, so that daily_attempt_count survives a new code.

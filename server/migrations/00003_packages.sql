@@ -10,6 +10,7 @@ CREATE TABLE manifests (
 );
 CREATE UNIQUE INDEX manifests_reference_key ON manifests (upper(reference));
 
+-- The fill factor leaves room for a status change to stay on its row's page.
 CREATE TABLE packages (
     id                    uuid PRIMARY KEY,
     user_id               uuid REFERENCES users,
@@ -72,7 +73,7 @@ CREATE TABLE packages (
         invoice_status = 'approved'
         OR main_status NOT IN ('ready_for_pickup', 'out_for_delivery', 'delivered')
     )
-);
+) WITH (fillfactor = 85);
 CREATE UNIQUE INDEX packages_pre_alert_key ON packages (tracking_number, user_id)
     WHERE status = 'prealerted';
 CREATE UNIQUE INDEX packages_receipt_key ON packages (tracking_number)

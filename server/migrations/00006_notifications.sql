@@ -16,13 +16,12 @@ CREATE INDEX notifications_unread ON notifications (user_id) WHERE read_at IS NU
 CREATE INDEX notifications_package ON notifications (package_id);
 
 -- The outbox: one row per notification and device, deleted once the push sender accepts it.
+-- Foreign keys would slow a large batch; the dispatcher drops a row whose targets are gone.
 CREATE TABLE pending_pushes (
     id              bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-    notification_id uuid NOT NULL REFERENCES notifications ON DELETE CASCADE,
-    session_id      uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+    notification_id uuid NOT NULL,
+    session_id      uuid NOT NULL,
     attempt_count   integer NOT NULL DEFAULT 0,
     due_at          timestamptz NOT NULL
 );
 CREATE INDEX pending_pushes_due ON pending_pushes (due_at, id);
-CREATE INDEX pending_pushes_notification ON pending_pushes (notification_id);
-CREATE INDEX pending_pushes_session ON pending_pushes (session_id);

@@ -68,8 +68,9 @@ func TestLargeJSONIsCompressed(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
 	customer := server.RegisterCustomer()
-	server.ReceivePackage(customer)
-	server.ReceivePackage(customer)
+	for range 5 {
+		server.ReceivePackage(customer)
+	}
 
 	response, err := customer.WithHeader("Accept-Encoding", "gzip").TryRequest(http.MethodGet, "/packages", "", nil)
 

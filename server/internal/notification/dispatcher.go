@@ -45,7 +45,8 @@ type Dispatcher struct {
 type claimedPush struct {
 	Push
 	PendingPushID int64
-	// PushToken is empty when the token has moved to another account's session.
+	// PushToken is empty when the notification or the session is gone, or the token has moved to
+	// another session. Such a push is dropped.
 	PushToken string
 	sendError error
 }
@@ -60,8 +61,8 @@ const claimSQL = `
 	)
 	SELECT claimed.id AS pending_push_id, sessions.push_token, notifications.*
 	FROM claimed
-	JOIN sessions ON sessions.id = claimed.session_id
-	JOIN notifications ON notifications.id = claimed.notification_id
+	LEFT JOIN notifications ON notifications.id = claimed.notification_id
+	LEFT JOIN sessions ON sessions.id = claimed.session_id AND sessions.user_id = notifications.user_id
 	ORDER BY claimed.id`
 
 // The delay doubles with each attempt, from 2 seconds to 68 minutes.

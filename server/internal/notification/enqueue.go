@@ -22,7 +22,6 @@ type Draft struct {
 	Status string `json:"status"`
 }
 
-// The key share lock skips a session that is being deleted, instead of failing its foreign key.
 const enqueueSQL = `
 	WITH inserted AS (
 		INSERT INTO notifications (id, user_id, kind, title, body, package_id, status, created_at, silent)
@@ -36,8 +35,7 @@ const enqueueSQL = `
 	SELECT inserted.id, sessions.id, inserted.created_at
 	FROM inserted JOIN sessions USING (user_id)
 	WHERE NOT inserted.silent AND sessions.push_token IS NOT NULL AND sessions.expires_at > inserted.created_at
-	ORDER BY inserted.id
-	FOR KEY SHARE OF sessions`
+	ORDER BY inserted.id`
 
 // Enqueue stores drafts as notifications in tx, with a pending push for each of the customer's
 // devices unless their settings suppress it.

@@ -23,15 +23,18 @@ var (
 	errDispatched       = apperror.NewConflict("on_dispatched_delivery", "This package is out on a delivery. Use the delivery board.")
 )
 
+// transitionColumns is all that the batch rules, the status machine and a refusal read of a package.
+var transitionColumns = []string{"id", "tracking_number", "status", "main_status", "closed_at", "invoice_status"}
+
 func (s Selection) buildQuery(db *gorm.DB) (*gorm.DB, error) {
 	if (len(s.PackageIDs) > 0) == (s.ManifestID != nil) {
 		return nil, errInvalidSelection
 	}
 	if s.ManifestID == nil {
-		return db.Where("id IN ?", s.PackageIDs), nil
+		return db.Select(transitionColumns).Where("id IN ?", s.PackageIDs), nil
 	}
 	_, err := database.FindRow[struct{ ID uuid.UUID }](db.Table("manifests").Where("id = ?", s.ManifestID), ErrManifestNotFound)
-	return db.Where("manifest_id = ?", s.ManifestID), err
+	return db.Select(transitionColumns).Where("manifest_id = ?", s.ManifestID), err
 }
 
 // checkBatchRules refuses what the status machine allows but a batch does not. isDispatched says
