@@ -619,6 +619,21 @@ paths:
         '429': { $ref: '#/components/responses/RateLimited' }
         5XX: { $ref: '#/components/responses/ServerFailure' }
 
+  /rate-cards/{id}:
+    delete:
+      operationId: deleteRateCard
+      summary: Delete a card whose effective date has not come
+      tags: [Rates]
+      x-roles: [admin]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: Done. }
+        '401': { $ref: '#/components/responses/Unauthenticated' }
+        '403': { $ref: '#/components/responses/Forbidden' }
+        '404': { $ref: '#/components/responses/NotFound' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        5XX: { $ref: '#/components/responses/ServerFailure' }
+
   /rate-cards/history:
     get:
       operationId: listRateCardHistory

@@ -69,6 +69,15 @@ defineAdminScene('admin-rates', async ({ page, capture }) => {
   await capture('form');
   await fillFields(page, { 'First lb': '-800' });
 });
+defineAdminScene('admin-rates-delete', async ({ page, admin, capture }) => {
+  const { items } = await admin.api.get('/rate-cards');
+  await admin.api.post('/rate-cards', { ...items[0], effectiveFrom: '2099-01-01' });
+  await openRates({ page });
+  await pressButton(page, /^From 1 Jan 2099/);
+  await scrollToText(page, 'Delete scheduled rates');
+  await capture('form');
+  await pressButton(page, 'Delete scheduled rates');
+});
 defineAdminScene('admin-rates-empty', openRates, { empty: '/rate-cards/history' });
 
 defineAdminScene('admin-addresses-saved', ({ page }) =>

@@ -1,5 +1,6 @@
 import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import {
+  deleteRateCard,
   getEstimate,
   getSampleEstimate,
   listRateCards,
@@ -45,6 +46,10 @@ export function useSaveRateCard() {
     // Packages carry an estimate from their rate card.
     meta: { changedResources: ['rateCard', 'package'] },
   });
+}
+
+export function useDeleteRateCard() {
+  return useMutation({ mutationFn: deleteRateCard, meta: { changedResources: ['rateCard'] } });
 }
 
 /** @param {import('../services/schema').RateCardInput | null} card Null sends no request. */

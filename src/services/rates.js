@@ -47,3 +47,9 @@ export const saveRateCard = (card) => apiClient.post('/rate-cards', card);
  * @returns {Promise<Estimate>} The price of the server's sample package. `card` is not saved.
  */
 export const getSampleEstimate = (card) => apiClient.post('/rate-cards/sample-estimate', card);
+
+/**
+ * @param {string} cardId A card whose effective date has not come.
+ * @returns {Promise<void>}
+ */
+export const deleteRateCard = (cardId) => apiClient.delete(`/rate-cards/${cardId}`);

@@ -75,6 +75,9 @@ var accessMatrix = map[string]struct {
 	"saveRateCard":        {adminOnly, useFields(apptest.BuildRateCard())},
 	"listRateCardHistory": {adminOnly, useFields(fields{"mode": "air_usa"})},
 	"estimateSample":      {adminOnly, useFields(apptest.BuildRateCard())},
+	"deleteRateCard": {adminOnly, func(f *fixture) request {
+		return newRequest(nil, f.SaveRateCard(fields{"effectiveFrom": "2027-03-01"}).ID)
+	}},
 	"getEstimate": {public, func(f *fixture) request {
 		f.SaveRateCard(fields{"mode": "sea_usa"})
 		return newRequest(fields{"mode": "sea_usa", "cubicFt": 1.2})

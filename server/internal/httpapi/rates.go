@@ -20,6 +20,10 @@ func (h *handlers) saveRateCard(c *gin.Context) {
 	}
 }
 
+func (h *handlers) deleteRateCard(c *gin.Context) {
+	respondEmpty(c, h.Pricing.DeleteScheduledCard(c.Request.Context(), getPathID(c)))
+}
+
 func (h *handlers) listRateCardHistory(c *gin.Context) {
 	if filter, ok := bindQuery[pricing.HistoryFilter](c); ok {
 		page, err := h.Pricing.ListCardHistory(c.Request.Context(), filter)

@@ -125,6 +125,7 @@ func (h *handlers) addAdminRoutes(routes gin.IRoutes) {
 	routes.POST("/certificate", h.uploadCertificate)
 
 	routes.POST("/rate-cards", h.saveRateCard)
+	routes.DELETE("/rate-cards/:id", h.deleteRateCard)
 	routes.GET("/rate-cards/history", h.listRateCardHistory)
 	routes.POST("/rate-cards/sample-estimate", h.estimateSample)
 

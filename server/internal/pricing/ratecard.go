@@ -120,6 +120,12 @@ func assignToUnpricedPackages(tx *gorm.DB, card RateCard) error {
 	return tx.Table("packages").Where("id IN (?)", unpriced).Update("rate_card_id", card.ID).Error
 }
 
+// DeleteScheduledCard removes a card that has not taken effect, so no package refers to it.
+func (s *Service) DeleteScheduledCard(ctx context.Context, cardID uuid.UUID) error {
+	deletion := s.DB.WithContext(ctx).Where("id = ? AND effective_from > ?", cardID, calendar.GetDate(s.DB.NowFunc())).Delete(&RateCard{})
+	return database.RequireAffectedRow(deletion, apperror.NewNotFound("These rates are no longer scheduled."))
+}
+
 // FindCardInForce returns the card of mode that is in force on date.
 func FindCardInForce(db *gorm.DB, mode Mode, date calendar.Date) (RateCard, error) {
 	return database.FindRow[RateCard](queryCardsInForce(db, date).Where("mode = ?", mode), ErrNoRateCard)

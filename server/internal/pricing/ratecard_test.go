@@ -49,6 +49,27 @@ func TestSavingTheSameModeAndDateReplacesTheCard(t *testing.T) {
 	assert.Equal(t, []pricing.RateCard{expected}, listCurrentCards(server))
 }
 
+func TestDeletedScheduledCardNeverTakesEffect(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	card := server.SaveRateCard(apptest.Fields{"effectiveFrom": "2027-01-07"})
+
+	server.Admin.Delete("/rate-cards/" + card.ID.String()).RequireSuccess()
+
+	server.Clock.AdvanceTime(24 * time.Hour)
+	assert.Empty(t, listCurrentCards(server))
+}
+
+func TestCardInForceCannotBeDeleted(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	card := server.SaveRateCard(apptest.Fields{"effectiveFrom": "2027-01-06"})
+
+	server.Admin.Delete("/rate-cards/" + card.ID.String()).RequireRefusal(http.StatusNotFound)
+
+	assert.Len(t, listCurrentCards(server), 1)
+}
+
 func TestInvalidCardNamesItsField(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)

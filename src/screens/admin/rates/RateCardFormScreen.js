@@ -12,6 +12,7 @@ import { formatDateWithYear } from '../../../utils/formatDate';
 import { showSuccessToast } from '../../../utils/toast';
 import { EditorScreen } from '../EditorScreen';
 import { AmountFields } from './AmountFields';
+import { DeleteRateCardButton } from './DeleteRateCardButton';
 import { EffectiveDateField } from './EffectiveDateField';
 import { buildRateCardInput, buildRateValues, listRateFields } from './rateFields';
 import { useLiveSample } from './useLiveSample';
@@ -76,6 +77,7 @@ export function RateCardFormScreen({ route }) {
       <Section title="Sample estimate">
         <EstimateCard estimate={estimate} placeholder={placeholder} />
       </Section>
+      {isDateFixed && <DeleteRateCardButton card={card} form={form} />}
     </EditorScreen>
   );
 }

@@ -53,3 +53,13 @@ test('warns that saving replaces the card of the same date', async () => {
 
   expect(await screen.findByText(/This date already has rates/)).toBeOnTheScreen();
 });
+
+test('deletes a scheduled card after a confirmation', async () => {
+  apiMock.onDelete('/rate-cards/scheduled-card').reply(204);
+  await renderForm({ id: 'scheduled-card', period: 'scheduled' });
+
+  await pressButton('Delete scheduled rates');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Scheduled rates deleted')).toBeOnTheScreen();
+});
