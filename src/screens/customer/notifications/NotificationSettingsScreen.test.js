@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { apiMock, getRequestBodies } from '../../../testing/apiMock';
 import { buildUser } from '../../../testing/builders/user';
 import { renderScreen } from '../../../testing/renderScreen';
@@ -20,7 +21,7 @@ test('restores a switch whose save failed', async () => {
   await fireEventAsync(screen.getByLabelText('Package updates'), 'valueChange', false);
 
   expect(await screen.findByText('Setting not saved')).toBeOnTheScreen();
-  expect(
-    await screen.findByRole('switch', { name: 'Package updates', checked: true }),
-  ).toBeOnTheScreen();
+  // The `checked` query option recognizes only the iOS switch.
+  const valueProp = Platform.select({ ios: 'value', android: 'on' });
+  await waitFor(() => expect(screen.getByLabelText('Package updates')).toHaveProp(valueProp, true));
 });
