@@ -40,6 +40,8 @@ var defaultEnvironment = map[string]string{
 
 func main() {
 	flag.Parse()
+	// A line for each request would bury the output of the other development processes.
+	slog.SetLogLoggerLevel(slog.LevelWarn)
 	if err := runServer(); err != nil {
 		fmt.Fprintln(os.Stderr, "dev server:", err)
 		os.Exit(1)
