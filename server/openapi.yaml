@@ -3218,7 +3218,7 @@ components:
         totalValueUsd: { type: number }
         waitingPackageCount:
           type: integer
-          description: Packages of this origin and mode on no manifest. Absent in lists.
+          description: Packages of this origin and mode on no manifest. Only from `getManifest`.
         createdAt: { type: string, format: date-time }
     ManifestList:
       type: object

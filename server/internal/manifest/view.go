@@ -74,10 +74,10 @@ func (s *Service) List(ctx context.Context, filter Filter) (database.Page[View],
 
 // Get returns a manifest, with the number of packages that could be added to it.
 func (s *Service) Get(ctx context.Context, manifestID uuid.UUID) (View, error) {
-	return findView(s.DB.WithContext(ctx), manifestID)
+	return findView(s.DB.WithContext(ctx), manifestID, waitingCountColumn)
 }
 
-func findView(db *gorm.DB, manifestID uuid.UUID) (View, error) {
-	query := db.Table("manifests").Select(viewColumns+", "+waitingCountColumn).Joins(totalsJoin).Where("manifests.id = ?", manifestID)
+func findView(db *gorm.DB, manifestID uuid.UUID, extraColumns ...string) (View, error) {
+	query := db.Table("manifests").Select(append(extraColumns, viewColumns)).Joins(totalsJoin).Where("manifests.id = ?", manifestID)
 	return database.FindRow[View](query, parcel.ErrManifestNotFound)
 }

@@ -1,9 +1,8 @@
 package notification
 
 import (
-	"encoding/json"
-
 	"github.com/google/uuid"
+	"github.com/segmentio/encoding/json"
 	"gorm.io/gorm"
 
 	"swallowtail/server/internal/database"

@@ -3,9 +3,8 @@
 package realtime
 
 import (
-	"encoding/json"
-
 	"github.com/google/uuid"
+	"github.com/segmentio/encoding/json"
 	"gorm.io/gorm"
 )
 
