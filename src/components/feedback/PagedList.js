@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { flattenPages, loadNextPage } from '../../hooks/usePagedQuery';
 import { spacing } from '../../styles/theme';
+import { ListCell } from './ListCell';
 import { NextPageStatus } from './NextPageStatus';
 import { PullToRefresh } from './PullToRefresh';
 import { QueryView } from './QueryView';
@@ -51,6 +52,7 @@ export function PagedList({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={renderSeparator}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={

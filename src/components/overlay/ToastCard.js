@@ -24,6 +24,8 @@ export function ToastCard({ icon, tone, title, detail }) {
 
 const useStyles = createStyles(({ shadows }) => ({
   toast: {
+    // A toast covers the header, whose buttons must stay usable.
+    pointerEvents: 'none',
     width: '92%',
     flexDirection: 'row',
     alignItems: 'center',
